@@ -1,0 +1,44 @@
+import type { PostgrestError, SupabaseClient } from '@supabase/supabase-js';
+import type { ZodType } from 'zod';
+
+type Query = PromiseLike<{ data: unknown; error: PostgrestError | null; status: number }>;
+
+/** A failed call to the database. `status` is 0 when no reply came. */
+export class RequestError extends Error {
+  readonly code: string;
+  readonly status: number;
+
+  constructor(error: Pick<PostgrestError, 'message' | 'code'>, status: number) {
+    super(error.message);
+    this.code = error.code;
+    this.status = status;
+  }
+}
+
+/** Runs a query and parses its reply. A stale token is refreshed, and the query sent once more. */
+export async function request<Reply>(client: SupabaseClient, schema: ZodType<Reply>, query: () => Query) {
+  let reply = await query();
+  if (reply.status === 401 && !(await client.auth.refreshSession()).error) reply = await query();
+  if (reply.error) throw new RequestError(reply.error, reply.status);
+  return schema.parse(reply.data);
+}
+
+/** The server cuts a reply at this many rows without saying so. */
+const pageSize = 1000;
+
+/** Reads a whole list. `page` asks for `limit` rows in the order of a unique key, after the row `last`. */
+export async function requestAll<Row>(
+  client: SupabaseClient,
+  schema: ZodType<Row>,
+  page: (last: Row | undefined, limit: number) => Query,
+) {
+  const rows: Row[] = [];
+  for (;;) {
+    const next = await request(client, schema.array(), () => page(rows.at(-1), pageSize));
+    rows.push(...next);
+    if (next.length < pageSize) return rows;
+  }
+}
+
+/** Sorts before every id, so it starts a list that is paged by id. */
+export const nilId = '00000000-0000-0000-0000-000000000000';

@@ -1,0 +1,3 @@
+export const consult = {
+  empty: 'No consultations yet.',
+};

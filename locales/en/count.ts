@@ -1,0 +1,3 @@
+export const count = {
+  empty: 'No photo yet.',
+};

@@ -1,0 +1,3 @@
+export const learn = {
+  empty: 'No lectures yet.',
+};

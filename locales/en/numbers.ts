@@ -1,0 +1,23 @@
+export const numbers = {
+  empty: 'Enter a number.',
+  notNumber: 'This is not a number. Use digits.',
+  negative: 'This cannot be negative.',
+  separators: 'Check the commas and the decimal point.',
+  ambiguous: 'Give the last part its unit, as in 1억 5천만.',
+  whole: 'Enter a whole number.',
+  decimals_one: 'Use at most 1 decimal place.',
+  decimals_other: 'Use at most {{count}} decimal places.',
+  range: 'Enter {{min}} to {{max}}.',
+  unit: 'This field is in {{unit}}, not {{typed}}.',
+  units: {
+    won: 'won',
+    '%': '%',
+    mL: 'mL',
+    mg: 'mg',
+    kg: 'kg',
+    times: 'times',
+    days: 'days',
+    months: 'months',
+    pills: 'pills',
+  },
+};

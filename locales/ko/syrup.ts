@@ -1,0 +1,38 @@
+import type { syrup as english } from '@/locales/en/syrup';
+import type { Translation } from '@/locales/translation';
+
+export const syrup: Translation<typeof english> = {
+  name: '시럽 이름',
+  numbered: '시럽 {{number}}',
+  add: '시럽 추가',
+  remove: '{{name}} 삭제',
+  removed: '시럽을 삭제했어요',
+  reset: '초기화',
+  cleared: '입력을 모두 지웠어요',
+  fields: {
+    dose: '1회 투약량',
+    dosesPerDay: '1일 투여횟수',
+    days: '총 투약일수',
+    strengthMg: '함량',
+    strengthMl: '기준 용량',
+    bottle: '병 용량',
+  },
+  unfold: '함량·병 수 계산',
+  doseUnit: '처방 단위',
+  doseIn: '{{unit}} 처방',
+  sameAsAbove: '위와 같이 1일 {{times}}회, {{count}}일',
+  weight: '환자 체중',
+  weightHint: '선택 사항이에요. 함량을 입력한 시럽의 mg/kg을 보여 드려요.',
+  grandTotal: '전체 합계',
+  finishFirst: '{{name}} 입력 필요',
+  exactly: '정확히 {{ml}} mL',
+  mgADose: '1회 {{mg}} mg',
+  perKg: '1회 {{dose}} mg/kg\n1일 {{day}} mg/kg',
+  bottles: '{{count}}병',
+  fullBottles: '완병 {{count}}개',
+  poured: '{{bottles}} + 소분 {{ml}} mL',
+  partOfBottle: '소분 {{ml}} mL',
+  working: '{{sum}}\n{{sign}} 1회 {{ml}} mL',
+  rounded: '반올림한 실제 투여량: {{mg}} mg',
+  doseOutOfRange: '1회 {{min}}~{{max}} mL까지 계산할 수 있어요.',
+};
