@@ -1,0 +1,32 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** Asks before a screen with unsaved changes is left, or its browser tab closed. */
+export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') return;
+    const ask = (event: Event) => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  }, [unsaved]);
+
+  if (!leaving) return null;
+  return (
+    <ConfirmSheet
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      onConfirm={() => navigation.dispatch(leaving)}
+      onClose={() => setLeaving(undefined)}
+    />
+  );
+}
