@@ -1,0 +1,2 @@
+export { SyrupCalculator } from './SyrupCalculator';
+export { usePrescription } from './usePrescription';
