@@ -1,0 +1,14 @@
+import { Stack } from 'expo-router';
+import { MemberGate } from '@/features/account';
+import { ScenarioSync } from '@/features/rent';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MemberLayout() {
+  return (
+    <MemberGate>
+      <Stack screenOptions={{ headerShown: false }} />
+      <ScenarioSync />
+    </MemberGate>
+  );
+}

@@ -1,0 +1,2 @@
+export { LearnScreen } from './LearnScreen';
+export const useLecturesDone = (): number => 0;
