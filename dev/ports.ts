@@ -1,0 +1,5 @@
+const api = Number(process.env.SUPABASE_PORT ?? 54421);
+
+/** Tests have a Supabase of their own, so they never touch what was made under `npm start`. */
+export const testPorts = { api, web: api + 8 };
+export const startPorts = { api: 54321 };
