@@ -1,0 +1,48 @@
+import { rotation, times, type Vec3 } from './maths';
+import type { Random } from './random';
+
+export interface Lamp {
+  /** Towards the lamp. */
+  direction: Vec3;
+  /** Its share of the direct light. */
+  share: number;
+  /** Its apparent size, which widens highlights and softens shadows. */
+  spread: number;
+}
+
+export interface Lighting {
+  lamps: Lamp[];
+  /** The share of all light that comes from the whole room. */
+  ambient: number;
+  /** How far light creeps round a pill. High values flatten it, so touching pills nearly merge. */
+  wrap: number;
+  /** How dark the ground gets close to a pill. */
+  contact: number;
+  /** How much of the shade that falls on a pill shows; pale pills light one another. */
+  pillShade: number;
+}
+
+export const lamp = (bearing: number, slant: number, share: number, spread: number): Lamp => ({
+  direction: rotation(bearing, slant)[2],
+  share,
+  spread,
+});
+
+export function anyLighting(random: Random): Lighting {
+  const strengths = times(random.pick([1, 1, 2, 2, 3]), () => random.range(0.3, 1));
+  const total = strengths.reduce((sum, strength) => sum + strength);
+  return {
+    lamps: strengths.map((strength) =>
+      lamp(
+        random.angle(),
+        random.range(0.05, random.chance(0.3) ? 1.2 : 0.75),
+        strength / total,
+        random.scale(0.06, 0.6),
+      ),
+    ),
+    ambient: random.range(0.15, 0.85),
+    wrap: random.scale(0.08, 1.5),
+    contact: random.range(0.1, 0.85),
+    pillShade: random.range(0.15, 1),
+  };
+}
