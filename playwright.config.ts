@@ -21,6 +21,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'release',
+      testDir: 'e2e',
+      testMatch: 'release.check.ts',
+      fullyParallel: false,
+      timeout: 900_000,
+    },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.shots.ts', timeout: 300_000 },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
   ],

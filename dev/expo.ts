@@ -12,7 +12,7 @@ export function exportApp(
   env: Record<string, string> = {},
 ) {
   // Plain JavaScript can be searched, and the Hermes compiler has no build for Linux on Arm.
-  const flags = ['--platform', platform, '--output-dir', outputDir, '--no-bytecode'];
+  const flags = ['--platform', platform, '--output-dir', outputDir, '--no-bytecode', '--source-maps'];
   execFileSync(process.execPath, [expoCli, 'export', ...flags], {
     env: { ...expoEnv(), EXPO_NO_DOTENV: '1', NODE_ENV: 'production', ...env },
     stdio: 'pipe',

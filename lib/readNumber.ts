@@ -108,7 +108,8 @@ function readQuantity(typed: string, rule: NumberRule): Reading {
     .replace(/\s+/g, ' ')
     .trim();
   if (!text) return refuse('empty');
-  if (text.length > 40) return refuse('notNumber');
+  // It would also turn 5² into 52.
+  if (text.length > 40 || /[¹²³⁰-₉①-⒛]/.test(typed)) return refuse('notNumber');
   // Korean Windows types the won sign as a backslash.
   if (rule.unit === 'won') text = text.replace(/^([₩\\]|krw) ?/i, '');
   if (/^[-−–].*\d/.test(text)) return refuse('negative');

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before a screen with unsaved changes is left, or its browser tab closed. */
-export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
+export function LeaveGuard({ unsaved, onDiscard }: { unsaved: boolean; onDiscard?: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -25,7 +25,10 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
       title={t('common.discard.title')}
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
-      onConfirm={() => navigation.dispatch(leaving)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(leaving);
+      }}
       onClose={() => setLeaving(undefined)}
     />
   );

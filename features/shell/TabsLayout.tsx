@@ -1,7 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUnreadCount } from '@/features/consult';
@@ -24,6 +27,7 @@ export function TabsLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => (
         // The camera's screen is dark in both themes.
         <PaletteContext value={currentRoute(props) === 'count' ? dark : colors}>
@@ -31,6 +35,16 @@ export function TabsLayout() {
         </PaletteContext>
       )}
     />
+  );
+}
+
+/** A browser leaves the other tabs in the page, where the Tab key would walk through them. */
+function TabScene({ children }: { children: ReactNode }) {
+  const browserProps = { inert: !useIsFocused() };
+  return (
+    <Column fill {...browserProps}>
+      {children}
+    </Column>
   );
 }
 

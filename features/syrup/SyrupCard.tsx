@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
 import { maxTextScale, textStyles } from '@/styles/text';
 import { themedStyles, useColors } from '@/styles/theme';
@@ -41,6 +42,7 @@ export function SyrupCard({
         />
       </Row>
       <SyrupFields {...fields} />
+      {row.doseUnit === 'mg' && !row.strengthMg.trim() && <Notice message={t('syrup.needsStrength')} />}
       <SyrupResult result={result}>
         {!row.unfolded && (
           <Button

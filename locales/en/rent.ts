@@ -58,6 +58,7 @@ export const rent = {
     namePlaceholder: 'Such as the site’s street or building',
     nameNeeded: 'Enter a name.',
     unsaved: 'Not saved yet',
+    restored: 'Your unsaved changes are back.',
     noResult: 'Correct the marked field to see the result',
     sections: { revenue: 'Revenue', costs: 'Monthly costs', outlay: 'Paid up front', loan: 'Loan' },
     copiedFrom: 'Changes from “{{name}}” are marked below.',

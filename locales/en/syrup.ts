@@ -32,6 +32,7 @@ export const syrup = {
   fullBottles_other: '{{count}} full bottles',
   poured: '{{bottles}} and {{ml}} mL',
   partOfBottle: '{{ml}} mL of one bottle',
+  needsStrength: 'Enter the concentration to turn mg into mL.',
   working: '{{sum}}\n{{sign}} {{ml}} mL a dose',
   rounded: 'This rounded dose gives {{mg}} mg.',
   doseOutOfRange: 'The calculator takes {{min}} to {{max}} mL a dose.',

@@ -59,6 +59,7 @@ export const rent: Translation<typeof english> = {
     namePlaceholder: '예: 동네나 건물 이름',
     nameNeeded: '이름을 입력해 주세요.',
     unsaved: '저장 전',
+    restored: '저장하지 않은 내용을 다시 불러왔어요.',
     noResult: '표시된 항목을 고치면 결과가 나와요',
     sections: { revenue: '매출', costs: '월 비용', outlay: '초기 투자', loan: '대출' },
     copiedFrom: '원본 ‘{{name}}’에서 바뀐 항목을 아래에 표시해요.',

@@ -32,6 +32,7 @@ export const syrup: Translation<typeof english> = {
   fullBottles: '완병 {{count}}개',
   poured: '{{bottles}} + 소분 {{ml}} mL',
   partOfBottle: '소분 {{ml}} mL',
+  needsStrength: '함량을 입력하면 mg을 mL로 환산해요.',
   working: '{{sum}}\n{{sign}} 1회 {{ml}} mL',
   rounded: '반올림한 실제 투여량: {{mg}} mg',
   doseOutOfRange: '1회 {{min}}~{{max}} mL까지 계산할 수 있어요.',

@@ -68,3 +68,22 @@ select users.email, profiles.display_name, profiles.role, profiles.deletion_requ
 from public.profiles join auth.users using (id)
 where profiles.deletion_requested_at is not null
 order by due_at;
+
+-- All of the app's tables cascade from the Auth user. Auth's own logs have no foreign key.
+create function admin.delete_account(address text) returns text
+language plpgsql set search_path = '' as $$
+declare
+  account auth.users;
+begin
+  delete from auth.users where email = lower(trim(address)) returning * into account;
+  if not found then
+    raise exception 'No account has the address %', address;
+  end if;
+  delete from auth.refresh_tokens where user_id::text = account.id::text;
+  delete from auth.flow_state where user_id = account.id;
+  delete from auth.audit_log_entries
+  where strpos(payload::text, account.id::text) > 0 or strpos(payload::text, '"' || account.email || '"') > 0;
+  return 'Deleted ' || account.email;
+end $$;
+
+revoke all on function admin.delete_account from public, anon, authenticated;

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Body, Pinned, Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { goBack, TopBar } from '@/components/ui/TopBar';
@@ -22,6 +23,7 @@ import { useScenario } from '../useScenarios';
 import { useShareText } from '../useShareText';
 import { scenarioText } from '../wording';
 import { ScenarioFields } from './ScenarioFields';
+import { useDraft } from './useDraft';
 import { useScenarioForm } from './useScenarioForm';
 
 export function EditorScreen() {
@@ -30,16 +32,17 @@ export function EditorScreen() {
   // Once open, the editor stays, also when another device deletes the scenario: saving brings it back.
   const [openId, setOpenId] = useState(() => (id === 'new' ? randomUUID() : undefined));
   if (exists && openId !== id) setOpenId(id);
-  return openId ? <Editor key={openId} id={openId} /> : <MissingScenario />;
+  return openId ? <Editor key={openId} id={openId} draftKey={id} /> : <MissingScenario />;
 }
 
-function Editor({ id }: { id: string }) {
+function Editor({ id, draftKey }: { id: string; draftKey: string }) {
   const { t } = useTranslation();
   const member = useMember();
   const scenarios = useCollection(scenarioCollection);
   const saved = useScenario(id);
   const source = useScenario(saved?.source_id);
   const { form, figures, edited } = useScenarioForm(saved);
+  const draft = useDraft(draftKey, form);
   const duplicate = useDuplicate();
   const share = useShareText();
   const cramped = useCramped();
@@ -48,12 +51,15 @@ function Editor({ id }: { id: string }) {
   // Leaving takes a render, so that the guard is off by then.
   const [exit, setExit] = useState<{ go: () => void }>();
   useEffect(() => exit?.go(), [exit]);
+  function leave(go: () => void) {
+    draft.discard();
+    setExit((first) => first ?? { go });
+  }
 
   const saveAnd = (go: () => void) =>
     form.handleSubmit(async (values) => {
       const edit = { ...values, id, user_id: member.id, source_id: saved?.source_id ?? null };
-      if ((saved && !edited) || (await stored(saveScenario(scenarios, edit))))
-        setExit((first) => first ?? { go });
+      if ((saved && !edited) || (await stored(saveScenario(scenarios, edit)))) leave(go);
     });
   const saveButton = <Button small={cramped} label={t('common.save')} onPress={saveAnd(() => goBack('/'))} />;
 
@@ -61,7 +67,7 @@ function Editor({ id }: { id: string }) {
   const openCopy = form.handleSubmit((values) => {
     if (!saved || exit) return;
     const copyId = duplicate({ ...saved, ...values });
-    setExit({ go: () => router.replace(`/scenario/${copyId}`) });
+    leave(() => router.replace(`/scenario/${copyId}`));
   });
 
   return (
@@ -81,6 +87,7 @@ function Editor({ id }: { id: string }) {
         <ResultCard figures={figures} compact={cramped} onDetails={() => setDetailed(true)} />
       </Pinned>
       <Body>
+        {draft.restored && edited && <Notice message={t('rent.editor.restored')} />}
         <ScenarioFields form={form} figures={figures} source={source} />
         <ListGroup>
           {cramped && saved && (
@@ -104,7 +111,7 @@ function Editor({ id }: { id: string }) {
           <Breakdown figures={figures} />
         </Sheet>
       )}
-      <LeaveGuard unsaved={edited && !exit} />
+      <LeaveGuard unsaved={edited && !exit} onDiscard={draft.discard} />
     </Screen>
   );
 }

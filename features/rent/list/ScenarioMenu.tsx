@@ -5,6 +5,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { stored, useCollection } from '@/hooks/useCollection';
+import { draftCollection } from '../editor/useDraft';
 import { scenarioCollection, type Scenario } from '../rules/scenario';
 import { deleteScenario } from '../sync';
 import { useDuplicate } from '../useDuplicate';
@@ -14,6 +15,7 @@ import { scenarioText } from '../wording';
 export function ScenarioMenu({ scenario, onClose }: { scenario: Scenario; onClose: () => void }) {
   const { t } = useTranslation();
   const scenarios = useCollection(scenarioCollection);
+  const drafts = useCollection(draftCollection);
   const duplicate = useDuplicate();
   const share = useShareText();
   const [deleting, setDeleting] = useState(false);
@@ -28,7 +30,9 @@ export function ScenarioMenu({ scenario, onClose }: { scenario: Scenario; onClos
         title={t('rent.deleteTitle')}
         message={t('rent.deleteMessage', { name: scenario.name })}
         confirmLabel={t('rent.actions.delete')}
-        onConfirm={closeAnd(() => stored(deleteScenario(scenarios, scenario)))}
+        onConfirm={closeAnd(() =>
+          stored(Promise.all([deleteScenario(scenarios, scenario), drafts.remove(scenario.id)])),
+        )}
         onClose={onClose}
       />
     );
