@@ -1,0 +1,30 @@
+/** A convolution of map `source`, plus map `addend`. Map 0 is the picture, and layer n makes map n + 1. */
+export interface Layer {
+  source: number;
+  inputs: number;
+  outputs: number;
+  size: number;
+  stride: number;
+  addend: number | null;
+  relu: boolean;
+  /** The fraction bits of the filters. */
+  shift: number;
+  biases: number[];
+  /** 16-bit whole numbers in base64, by output, row, column and input. */
+  filters: string;
+}
+
+export type Output =
+  'heat' | 'dx' | 'dy' | 'logW' | 'logH' | 'logSize' | 'whole' | 'half' | 'capsule' | 'covered' | 'blur';
+
+export interface Weights {
+  /** What each channel of the last map means. */
+  outputs: Output[];
+  /** Pixels of the input to a cell of the last map. */
+  stride: number;
+  /** Lengths come out as logarithms of their ratio to this. */
+  unitPixels: number;
+  /** The fraction bits of every map. */
+  fractionBits: number;
+  layers: Layer[];
+}
