@@ -30,6 +30,15 @@ const specks =
   (x, y) =>
     smoothstep(from, from + 0.15, 0.6 * noise(x, y) + 0.5 * noise(0.8 * x + 0.6 * y, 0.8 * y - 0.6 * x));
 
+/** The faint rings that a mould's pins leave on plastic, and a wet glass on paper. */
+function mouldMarks(random: Random): Field {
+  const spacing = random.range(5, 12);
+  const radius = random.scale(0.25, 1.6);
+  const ring: Field = (x, y) =>
+    smoothstep(0.06, 0.01, Math.abs(length(cyclic(x), cyclic(y)) * spacing - radius));
+  return scatter(random, ring, spacing);
+}
+
 /** Paper, card or plastic of one colour, with the flaws that use leaves. */
 export function plain(random: Random, colour: Colour): Material {
   let material = shaded(() => colour, scatter(random, noise, random.scale(2, 14)), random.range(0, 0.16));
@@ -54,6 +63,7 @@ export function plain(random: Random, colour: Colour): Material {
       marks,
     );
   }
+  if (random.chance(0.06)) material = shaded(material, mouldMarks(random), random.around(0.45));
   return material;
 }
 
@@ -140,6 +150,15 @@ function dotted(random: Random): Material {
   );
 }
 
+/** Stains, or the pattern of a tablecloth: ragged flat patches as large as pills. */
+function blotched(random: Random): Material {
+  const [from, softness] = [random.range(0.1, 0.5), random.scale(0.04, 0.4)];
+  const patches: Field = (x, y) => smoothstep(from, from + softness, clouds(x, y));
+  const stained = (under: Material) =>
+    inked(under, groundColour(random), scatter(random, patches, random.scale(0.5, 3)));
+  return stained(stained(cloth(random)));
+}
+
 function palm(random: Random): Material {
   const flesh = shaded(
     plain(random, skinColour(random)),
@@ -172,7 +191,19 @@ function jumble(random: Random): Material {
 export function anyMaterial(random: Random, extras: ((random: Random) => Material)[]): Material {
   if (extras.length > 0 && random.chance(0.2)) return random.pick(extras)(random);
   if (random.chance(0.3)) return plain(random, groundColour(random));
-  return random.pick([wood, wood, cloth, cloth, stone, print, print, ruled, dotted, palm, steel, jumble])(
-    random,
-  );
+  return random.pick([
+    wood,
+    wood,
+    cloth,
+    cloth,
+    stone,
+    print,
+    print,
+    ruled,
+    dotted,
+    blotched,
+    palm,
+    steel,
+    jumble,
+  ])(random);
 }
