@@ -1,2 +1,3 @@
-export { LearnScreen } from './LearnScreen';
-export const useLecturesDone = (): number => 0;
+export { LectureScreen } from './lecture/LectureScreen';
+export { LearnScreen } from './list/LearnScreen';
+export { ProgressSync, useLecturesDone } from './useProgress';

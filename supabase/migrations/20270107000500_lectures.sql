@@ -36,8 +36,8 @@ declare
   starts_at integer;
   previous integer := -1;
 begin
-  for clock in select (regexp_matches(new.notes, '^[ \t]*(\d+(?::\d+)+)(?=[ \t\r]|$)', 'gn'))[1] loop
-    if clock !~ '^(\d:[0-5]\d|\d{1,3}):[0-5]\d$' then
+  for clock in select (regexp_matches(new.notes, '^[ \t]*(\d+(?::\d\d)+)(?=[ \t\r]|$)', 'gn'))[1] loop
+    if clock !~ '^(\d{1,2}:[0-5]\d|\d{1,3}):[0-5]\d$' then
       raise check_violation using message = format('Chapter %s is not a time such as 1:35 or 1:02:10', clock);
     end if;
     starts_at := split_part(clock, ':', -1)::integer + 60 * split_part(clock, ':', -2)::integer

@@ -17,7 +17,7 @@ from (values
   ($$video_url = ''$$), ($$video_url = 'video.example.com/a.mp4'$$), ($$video_url = 'https://video.example.com'$$),
   ($$video_url = 'https://video.example.com/a b.mp4'$$), ($$video_url = 'http://video.example.com/a.mp4'$$),
   ($$video_url = 'http://localhost.example.com/a.mp4'$$), ($$video_url = 'file:///a.mp4'$$),
-  ($$notes = repeat('가', 20001)$$), ($$notes = '1:75 Seconds'$$), ($$notes = '1:5 Short'$$),
+  ($$notes = repeat('가', 20001)$$), ($$notes = '1:75 Seconds'$$), ($$notes = '1:60:00 Minutes'$$),
   ($$notes = E'Text\n1:06:40 At the end'$$), ($$notes = E'2:00 Second\r\n1:00 First'$$), ($$notes = E'1:00\n1:00'$$),
   ($$notes = '1:35 Chapter', duration_s = 95$$)
 ) changes (change);
@@ -27,7 +27,7 @@ select lives_ok(pg_temp.changing(change), change || ' is taken')
 from (values
   ($$title = repeat('가', 120)$$), ($$video_url = 'https://video.example.com:8443/a.m3u8?token=1'$$),
   ($$video_url = 'http://127.0.0.1:8082/a.mp4'$$), ($$notes = E'0:00 Start\r\n 61:00 Minutes\n1:06:39 Hours'$$),
-  ($$notes = E'Opens at 99:00\n1:1로 상담해요'$$)
+  ($$notes = E'Opens at 99:00\n1:1 상담\n1:1000 희석'$$)
 ) changes (change);
 
 call pg_temp.act_as('reader');

@@ -1,0 +1,1 @@
+export { LectureScreen as default } from '@/features/learn';
