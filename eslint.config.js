@@ -31,7 +31,7 @@ module.exports = defineConfig([
   expo,
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     rules: {
       ...typescript.configs.recommended.at(-1).rules,
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(otf|woff2|png)$'] }],

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { MemberGate } from '@/features/account';
+import { ProgressSync } from '@/features/learn';
 import { ScenarioSync } from '@/features/rent';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -9,6 +10,7 @@ export default function MemberLayout() {
     <MemberGate>
       <Stack screenOptions={{ headerShown: false }} />
       <ScenarioSync />
+      <ProgressSync />
     </MemberGate>
   );
 }
