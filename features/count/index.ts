@@ -1,1 +1,2 @@
-export { CountScreen } from './CountScreen';
+export { CountScreen } from './camera/CountScreen';
+export { ResultScreen } from './result/ResultScreen';

@@ -1,0 +1,3 @@
+export const readPhotoFile = async (uri: string) => (await fetch(uri)).arrayBuffer();
+
+export const discardPhotoFile = (uri: string) => URL.revokeObjectURL(uri);
