@@ -1,3 +1,6 @@
-export { ConsultScreen } from './ConsultScreen';
-export const useUnreadCount = (): number => 0;
-export const useConsultationCount = (): number => 0;
+export { AskScreen } from './ask/AskScreen';
+export { ConsultSync } from './ConsultSync';
+export { ConsultScreen } from './list/ConsultScreen';
+export { FiguresScreen } from './thread/FiguresScreen';
+export { ThreadScreen } from './thread/ThreadScreen';
+export { useConsultationCount, useUnreadCount } from './useConsultations';

@@ -199,13 +199,14 @@ grant execute on function public.close_consultation, public.mark_read, public.ot
 
 -- Consultations as the signed-in party sees them.
 create view public.my_consultations with (security_invoker) as
-select thread.id, user_id, advisor_id, region, site_type, budget, question, scenario, status,
+select thread.id, user_id, advisor_id, region, site_type, budget, question, scenario_id, scenario, status,
   thread.created_at, closed_at, waiting_since, revision,
   public.other_party_name(thread.id) as other_name,
   left(coalesce(latest.body, question), 120) as last_text,
   coalesce(latest.sender_id, user_id) as last_sender_id,
   coalesce(latest.created_at, thread.created_at) as last_at,
   coalesce(latest.number, 0) as last_number,
+  mark.read as read_up_to,
   (mark.read < 0)::integer + (
     -- The app shows no more than "99+".
     select count(*)::integer from (

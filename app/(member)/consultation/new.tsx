@@ -1,1 +1,1 @@
-export { ConsultScreen as default } from '@/features/consult';
+export { AskScreen as default } from '@/features/consult';
