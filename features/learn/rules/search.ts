@@ -14,7 +14,7 @@ function passageIn(notes: string, matches: ReturnType<typeof matcher>): Passage 
     .map(({ line, start }) => ({ line: fromNearMatch(line, matches), start }))[0];
 }
 
-const wordsBeforeMatch = 3;
+const wordsBeforeMatch = 4;
 
 /** Drops the start of a long line, so that a card's two lines show the match. */
 function fromNearMatch(line: string, matches: ReturnType<typeof matcher>) {
