@@ -14,7 +14,7 @@ function read(folder: string, ending: string) {
 
 for (const platform of ['web', 'ios', 'android'] as const) {
   test(`the ${platform} bundle holds no test login, sample, test double or secret key`, ({}, testInfo) => {
-    const folder = exportApp(platform, testInfo.outputPath('bundle'));
+    const folder = exportApp(platform, testInfo.outputPath('bundle'), { sourceMaps: true });
     const sources = read(folder, '.js.map').flatMap((map): string[] => JSON.parse(map).sources);
     expect(sources).toContain(platform === 'web' ? '/lib/secureStore.web.ts' : '/lib/secureStore.ts');
     expect(
@@ -33,7 +33,7 @@ for (const platform of ['web', 'ios', 'android'] as const) {
 
 test('a build without a key says which setting is missing', async ({ page }, testInfo) => {
   const site = await serve(
-    exportApp('web', testInfo.outputPath('bundle'), { EXPO_PUBLIC_SUPABASE_KEY: '' }),
+    exportApp('web', testInfo.outputPath('bundle'), { env: { EXPO_PUBLIC_SUPABASE_KEY: '' } }),
     0,
   );
   await page.goto(site.url);
