@@ -5,6 +5,8 @@ import { expoCli, expoEnv } from './expo';
 import { adoptStack, startSupabase } from './localSupabase';
 import { mailedCodes } from './mail';
 import { startPorts } from './ports';
+import { serveSampleLectures } from './samples';
+import { addTestLogins } from './testLogins';
 
 async function startLocalBackend() {
   console.log('No Supabase is set in .env, so a local one is starting.');
@@ -12,6 +14,8 @@ async function startLocalBackend() {
   process.on('exit', stop);
   adoptStack(stack);
   console.log(`Database console: psql ${stack.DB_URL}`);
+  await serveSampleLectures();
+  await addTestLogins();
   console.log('Sign in with any address. Its code appears here.');
 
   let shown = (await mailedCodes()).length;

@@ -145,7 +145,8 @@ test('another device’s edit shows in an open editor without undoing what was t
 }) => {
   const row = await seedScenario(member, { ...fullSite, name: 'Mapo' });
   const page = await openDevice(member);
-  await page.goto(`/scenario/${row.id}`, { waitUntil: 'networkidle' });
+  await page.goto(`/scenario/${row.id}`);
+  await expect(net(page)).toHaveText('₩8,840,000');
   await page.context().setOffline(true);
   await expect(screen(page)).toContainText('Offline');
   await fill(page, { 'Monthly rent': '400만' });

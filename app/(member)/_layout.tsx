@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { MemberGate } from '@/features/account';
+import { ConsultSync } from '@/features/consult';
 import { ProgressSync } from '@/features/learn';
 import { ScenarioSync } from '@/features/rent';
 
@@ -10,6 +11,7 @@ export default function MemberLayout() {
     <MemberGate>
       <Stack screenOptions={{ headerShown: false }} />
       <ScenarioSync />
+      <ConsultSync />
       <ProgressSync />
     </MemberGate>
   );

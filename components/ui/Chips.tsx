@@ -58,7 +58,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.card,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
   chosen: { backgroundColor: colors.brand, borderColor: colors.brand },

@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before a screen with unsaved changes is left, or its browser tab closed. */
@@ -11,13 +11,7 @@ export function LeaveGuard({ unsaved, onDiscard }: { unsaved: boolean; onDiscard
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
-
-  useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return;
-    const ask = (event: Event) => event.preventDefault();
-    addEventListener('beforeunload', ask);
-    return () => removeEventListener('beforeunload', ask);
-  }, [unsaved]);
+  useUnloadWarning(unsaved);
 
   if (!leaving) return null;
   return (

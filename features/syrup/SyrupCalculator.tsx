@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +18,7 @@ export function SyrupCalculator({ prescription }: { prescription: Prescription }
   const { rows, weight } = prescription;
   const [addedKey, setAddedKey] = useState<number>();
   const body = useRef<ScrollView>(null);
-  const { value: weightKg, problem: weightProblem } = readNumber(weight, weightRule);
+  const { value: weightKg, problem: weightProblem } = useMemo(() => readNumber(weight, weightRule), [weight]);
   const syrups = rows.map((row, index) => ({
     row,
     title: rowTitle(t, row.name, index),
@@ -33,14 +33,16 @@ export function SyrupCalculator({ prescription }: { prescription: Prescription }
   return (
     <>
       <Body ref={body}>
-        {syrups.map((syrup, index) => (
+        {syrups.map(({ row, title }, index) => (
           <SyrupCard
-            key={syrup.row.key}
-            {...syrup}
+            key={row.key}
+            row={row}
+            title={title}
+            weightKg={weightKg}
             above={rows[index - 1]}
-            autoFocus={syrup.row.key === addedKey}
+            autoFocus={row.key === addedKey}
             onChange={prescription.editRow}
-            onRemove={() => prescription.removeRow(syrup.row)}
+            onRemove={prescription.removeRow}
           />
         ))}
         {(weight !== '' || rows.some((row) => row.unfolded)) && (

@@ -1,3 +1,5 @@
+import type Big from 'big.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -8,18 +10,23 @@ import { Row } from '@/components/ui/Stack';
 import { maxTextScale, textStyles } from '@/styles/text';
 import { themedStyles, useColors } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
+import { calculateRow } from './calculate';
 import { SyrupFields, type SyrupFieldsProps } from './SyrupFields';
 import { SyrupResult } from './SyrupResult';
+import type { EditedRow } from './usePrescription';
 
-export function SyrupCard({
-  title,
-  onRemove,
-  ...fields
-}: SyrupFieldsProps & { title: string; onRemove: () => void }) {
+type Props = Omit<SyrupFieldsProps, 'result'> & {
+  title: string;
+  weightKg: Big | undefined;
+  onRemove: (row: EditedRow) => void;
+};
+
+export const SyrupCard = memo(function SyrupCard({ title, weightKg, onRemove, ...fields }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { row, result, onChange } = fields;
+  const { row, onChange } = fields;
+  const result = calculateRow(row, weightKg);
   return (
     <Card role="group" aria-label={title} testID="syrup" style={styles.card}>
       <Row style={styles.head}>
@@ -38,10 +45,10 @@ export function SyrupCard({
           variant="bare"
           icon="close-circle-outline"
           label={t('syrup.remove', { name: title })}
-          onPress={onRemove}
+          onPress={() => onRemove(row)}
         />
       </Row>
-      <SyrupFields {...fields} />
+      <SyrupFields {...fields} result={result} />
       {row.doseUnit === 'mg' && !row.strengthMg.trim() && <Notice message={t('syrup.needsStrength')} />}
       <SyrupResult result={result}>
         {!row.unfolded && (
@@ -56,7 +63,7 @@ export function SyrupCard({
       </SyrupResult>
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   card: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm },
