@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Lecture } from '@/features/learn/rules/lecture';
+import type { Progress } from '@/features/learn/rules/progress';
 import { sql } from './database';
 
 export type NewLecture = Partial<Lecture> & { published?: boolean };
@@ -24,3 +25,16 @@ export async function publishLectures(lectures: NewLecture[]) {
   ]);
   return rows;
 }
+
+/** A device's record of progress, saved `minute` minutes into a day. */
+export const testProgress = (
+  position_s: number,
+  { completed = false, pending = false, minute = 0 } = {},
+): Progress => ({
+  user_id: 'member',
+  lecture_id: 'lecture',
+  position_s,
+  completed,
+  pending,
+  updated_at: new Date(Date.UTC(2027, 0, 1, 0, minute)).toISOString(),
+});

@@ -8,6 +8,7 @@ import { serve } from '@/dev/serve';
 import { fetchProgress, upsertProgress } from '@/features/learn/api';
 
 export const lectureRequests = '**/rest/v1/lectures?*';
+export const videoRequests = '**/*.mp4?*';
 
 export type Shelf = Awaited<ReturnType<typeof openShelf>>;
 

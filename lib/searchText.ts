@@ -17,8 +17,10 @@ function initialPattern(initial: string) {
 }
 
 function finishedPattern(character: string) {
+  if (canBeChoseong(character)) return initialPattern(character);
   // A keyboard joins the initials ㅂ and ㅅ into ㅄ.
-  if (/[ㄱ-ㅎ]/.test(character)) return [...disassemble(character)].map(initialPattern).join('');
+  if (/[ㄱ-ㅎ]/.test(character))
+    return `(?:${character}|${[...disassemble(character)].map(initialPattern).join('')})`;
   return character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
 }
 

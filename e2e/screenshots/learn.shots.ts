@@ -7,6 +7,7 @@ import {
   lectureRequests,
   openShelf,
   seedProgress,
+  videoRequests,
 } from '@/e2e/learn';
 import { button, choice, field, openTab } from '@/e2e/locators';
 import { tour } from './tour';
@@ -61,7 +62,7 @@ tour('learn', async ({ t, language, member, open, shot }) => {
   await page.context().setOffline(true);
   await button(page, t('learn.ending.playNext')).click();
   await shotOf(t('learn.trouble.offline.title'), 'offline');
-  await page.route('**/*.mp4?*', (route) => route.fulfill({ status: 404 }));
+  await page.route(videoRequests, (route) => route.fulfill({ status: 404 }));
   await page.context().setOffline(false);
   await expect(page.getByText(t('common.offline'), { exact: true })).toHaveCount(0);
   await button(page, t('common.retry')).click();

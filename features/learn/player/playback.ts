@@ -145,6 +145,7 @@ export function createPlayback({ resumeAt, startAt, duration, onSave }: Options)
   function onEnd() {
     if (!isLive()) return;
     pendingSeek = undefined;
+    maySave = true;
     set({ phase: 'ended', position: state().duration });
     pause();
   }

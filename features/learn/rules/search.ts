@@ -6,21 +6,22 @@ import { readNotes } from './notes';
 export type Passage = { line: string; start?: number };
 
 function passageIn(notes: string, matches: ReturnType<typeof matcher>): Passage | undefined {
-  return readNotes(notes)
+  const found = readNotes(notes)
     .flatMap(({ chapter, text }) =>
       [chapter?.title ?? '', ...text.split('\n')].map((line) => ({ line, start: chapter?.start })),
     )
-    .filter(({ line }) => matches(searchable(line)))
-    .map(({ line, start }) => ({ line: fromNearMatch(line, matches), start }))[0];
+    .find(({ line }) => matches(searchable(line)));
+  return found && { ...found, line: fromNearMatch(found.line, matches) };
 }
 
 const wordsBeforeMatch = 4;
+const mostWordsInMatch = 10;
 
 /** Drops the start of a long line, so that a card's two lines show the match. */
 function fromNearMatch(line: string, matches: ReturnType<typeof matcher>) {
   const words = line.trim().split(/\s+/);
   const holdsMatch = (from: number, to: number) => matches(searchable(words.slice(from, to + 1).join('')));
-  const last = words.findIndex((_, index) => holdsMatch(0, index));
+  const last = words.findIndex((_, index) => holdsMatch(Math.max(0, index - mostWordsInMatch), index));
   const first = words.findLastIndex((_, index) => index <= last && holdsMatch(index, last));
   return first > 2 * wordsBeforeMatch
     ? `…${words.slice(first - wordsBeforeMatch).join(' ')}`
