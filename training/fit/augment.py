@@ -27,7 +27,11 @@ def crop(pictures: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
     resampled = chance(pictures, 0.5)
     zoom = torch.exp(resampled * (uniform(pictures, -0.14, 0.14) + uniform(pictures, -0.08, 0.08, 2)))
     slack = (SIDE - CROP * zoom) / 2
-    middle = (SIDE / 2 + torch.trunc(slack * uniform(pictures, -1, 1, 2)))[..., 0]
+    # Most crops are drawn to a pill, since bare ground has less to teach.
+    chosen = (uniform(pictures, 0, 0.999)[:, 0] * (columns(labels)["w"] > 0).sum(1)[:, None, None]).long()
+    to_pill = (labels[..., :2].gather(1, chosen.expand(-1, 1, 2)) - SIDE / 2).view(-1, 2, 1, 1)
+    shift = torch.lerp(slack * uniform(pictures, -1, 1, 2), to_pill, 0.6 * chance(pictures, 0.6))
+    middle = (SIDE / 2 + shift.clamp(-slack, slack).trunc())[..., 0]
     step = (zoom * torch.where(uniform(pictures, 0, 1, 2) < 0.5, -1, 1))[..., 0]
     turned = chance(pictures, 0.5)[:, 0, 0] > 0
 

@@ -40,7 +40,7 @@ def architecture() -> list[Layer]:
         addend: int | None = None,
         relu: bool = True,
     ) -> int:
-        inputs = layers[source - 1].outputs if source else 3
+        inputs = layers[source - 1].outputs if source else 4
         layers.append(Layer(source, inputs, outputs, size, stride, addend, relu))
         return len(layers)
 
@@ -87,8 +87,12 @@ class Convolution(nn.Module):
 
 
 def from_levels(levels: Tensor) -> Tensor:
-    """The network's input for grey levels of 0 to 255."""
-    return ((levels - 128) / 32).contiguous(memory_format=torch.channels_last)
+    """The network's input for levels of 0 to 255: the colours, and a channel that makes faint edges plain."""
+    light = levels.sum(1, keepdim=True)
+    padded = functional.pad(light, (3, 3, 3, 3), mode="replicate")
+    around = padded.unfold(2, 7, 1).mean(-1).unfold(3, 7, 1).mean(-1)
+    relief = 3 * (light - around) / ((light - around).abs() + 8 + around / 25)
+    return torch.cat(((levels - 128) / 64, relief), 1).contiguous(memory_format=torch.channels_last)
 
 
 class Network(nn.Module):

@@ -112,7 +112,7 @@ export function anyScene(random: Random, brief: SceneBrief): Scene {
   const pieces = anyPieces(random, brief);
   const pillColour: Colour = pieces[0]?.coat.colourAt([0.3, 0.3, -0.1]) ?? offWhite(random);
   // White on white and its like: only shading tells the pills from the ground.
-  const alike = random.chance(0.13) && pillColour[1] > 0.15;
+  const alike = random.chance(0.2) && pillColour[1] > 0.35;
   const floorColour = alike
     ? scaled(blend(pillColour, offWhite(random), random.range(0, 0.3)), random.range(0.78, 1.05))
     : undefined;

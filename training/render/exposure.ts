@@ -46,7 +46,7 @@ export function anyExposure(random: Random, frame: Frame): Exposure {
     Math.exp(random.around(reach / 3)),
     Math.exp(random.around(reach)),
   ];
-  const level = random.chance(0.25) ? random.scale(0.15, 0.7) : random.scale(0.65, 1.6);
+  const level = random.chance(0.2) ? random.scale(0.15, 0.7) : random.scale(0.7, 1.7);
   const middle = scaled(tint(random.chance(0.3) ? 0.45 : 0.1), level);
   const corner = scaled(random.chance(0.2) ? scaled(tint(0.3), level) : middle, random.range(0.5, 1.15));
   const [middleX, middleY] = [random.around(span / 2), random.around(span / 2)];

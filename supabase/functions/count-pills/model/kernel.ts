@@ -32,6 +32,15 @@ interface Kernel {
     target: number,
     width: number,
   ): void;
+  reliefRow(
+    first: number,
+    rowBytes: number,
+    width: number,
+    height: number,
+    y: number,
+    gain: number,
+    line: number,
+  ): void;
 }
 
 const compiled = new WebAssembly.Module(new Uint8Array(Buffer.from(kernelBase64, 'base64')));

@@ -16,26 +16,23 @@ export interface Cells {
 
 const lasting = new Arena(0);
 
-/** Lays a layer's filters out as the kernel reads them: inputs in pairs and outputs in eights, padded with zeros. */
+/** Lays a layer's filters out as the kernel reads them: inputs in pairs, and outputs in eights padded with zeros. */
 function loaded(layer: Layer) {
-  const inputs = Math.ceil(layer.inputs / 2) * 2;
   const outputs = Math.ceil(layer.outputs / 8) * 8;
   const saved = new Int16Array(new Uint8Array(Buffer.from(layer.filters, 'base64')).buffer);
-  const places = layer.size * layer.size;
-  const groupLength = 16 + places * inputs * 8;
+  const filterLength = saved.length / layer.outputs;
+  const groupLength = 16 + filterLength * 8;
   const packed = new Int16Array((outputs / 8) * groupLength);
   const biases = new Int32Array(packed.buffer);
   for (let output = 0, next = 0; output < layer.outputs; output++) {
     const group = (output >> 3) * groupLength;
     // Half a unit more turns the kernel's shift into rounding.
     biases[group / 2 + (output & 7)] = layer.biases[output] + 2 ** (layer.shift - 1);
-    for (let place = 0; place < places; place++) {
-      const start = group + 16 + place * inputs * 8 + (output & 7) * 2;
-      for (let input = 0; input < layer.inputs; input++)
-        packed[start + (input >> 1) * 16 + (input & 1)] = saved[next++];
-    }
+    const start = group + 16 + (output & 7) * 2;
+    for (let input = 0; input < filterLength; input++)
+      packed[start + (input >> 1) * 16 + (input & 1)] = saved[next++];
   }
-  return { ...layer, inputs, outputs, filters: lasting.store(packed) };
+  return { ...layer, outputs, filters: lasting.store(packed) };
 }
 
 const layers = weights.layers.map(loaded);

@@ -52,8 +52,8 @@ function storeTaps(arena: Arena, along: Span) {
   return { address: arena.store(indices), count, start, length };
 }
 
-/** Training shows the network a grey level as (level - 128) / 32. */
-const INPUT_GAIN = 2 ** weights.fractionBits / 32;
+/** Training shows the network a grey level as (level - 128) / 64. */
+const INPUT_GAIN = 2 ** weights.fractionBits / 64;
 
 export function inputFor(arena: Arena, photo: Photo, view: View): FeatureMap {
   const input = new FeatureMap(arena, view.x.pixels, view.y.pixels, 4);
@@ -63,7 +63,7 @@ export function inputFor(arena: Arena, photo: Photo, view: View): FeatureMap {
   const pixels = arena.store(
     photo.data.subarray(rows.start * rowBytes, (rows.start + rows.length) * rowBytes),
   );
-  const line = arena.allocate(columns.length * 16);
+  const line = arena.allocate(Math.max(columns.length, input.width) * 16);
   for (let y = 0; y < input.height; y++) {
     kernel.resampleRow(
       pixels + columns.start * 4,
@@ -78,6 +78,9 @@ export function inputFor(arena: Arena, photo: Photo, view: View): FeatureMap {
       input.addressOf(0, y),
       input.width,
     );
+  }
+  for (let y = 0; y < input.height; y++) {
+    kernel.reliefRow(input.addressOf(0, 0), input.rowBytes, input.width, input.height, y, INPUT_GAIN, line);
   }
   for (const scratch of [columns.address, rows.address, pixels, line]) arena.free(scratch);
   return input;
