@@ -10,8 +10,10 @@ function watchKeyboard(onChange: () => void) {
   return () => listeners.forEach((listener) => listener.remove());
 }
 
+export const useKeyboardVisible = () => useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+
 /** Whether a keyboard, a small phone or large text leaves so little height that pinned parts should shrink. */
 export function useCramped() {
-  const keyboard = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  const keyboard = useKeyboardVisible();
   return useWindowDimensions().height / useTextScale() < 640 || keyboard;
 }

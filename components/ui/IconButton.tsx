@@ -9,6 +9,7 @@ type Look = { ink: Color; ground?: Color };
 const looks = {
   filled: { ink: 'text', ground: 'sunken' },
   primary: { ink: 'onBrand', ground: 'brand' },
+  onBrand: { ink: 'onBrand', ground: 'onBrandLine' },
   bare: { ink: 'muted' },
 } satisfies Record<string, Look>;
 

@@ -33,7 +33,7 @@ export function Text({ variant = 'body', color = 'text', align, tabular, maxScal
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },

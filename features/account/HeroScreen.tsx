@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import { logoPaths, logoSoftColor } from '@/styles/logo';
 import { themedStyles, useColors } from '@/styles/theme';
 import { space } from '@/styles/tokens';
@@ -16,7 +17,7 @@ export function HeroScreen({ title, children }: { title: string; children: React
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const short = useWindowDimensions().height < 700;
+  const short = useCramped();
   const logo = short ? 52 : 76;
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>

@@ -10,6 +10,7 @@ import { useTextScale } from '@/hooks/useTextScale';
 import { describeProblem } from '@/lib/numberSchema';
 import type { RowResult } from './calculate';
 import {
+  blankRow,
   doseUnits,
   fieldNames,
   ruleOf,
@@ -35,7 +36,8 @@ export function SyrupFields({ row, result, above, autoFocus, onChange }: SyrupFi
   const { t } = useTranslation();
   const inputs = useRef<Partial<Record<FieldName, TextInput | null>>>({});
   const [focused, setFocused] = useState<FieldName>();
-  const narrow = useWindowDimensions().width / useTextScale() < 350;
+  const [volumeTyped, setVolumeTyped] = useState(row.strengthMl !== blankRow.strengthMl);
+  const room = useWindowDimensions().width / useTextScale();
   const offer = above && !row.dosesPerDay && !row.days ? scheduleOf(above) : undefined;
 
   const labelOf = (name: FieldName) => t(`syrup.fields.${name}`, { unit: row.doseUnit });
@@ -47,23 +49,25 @@ export function SyrupFields({ row, result, above, autoFocus, onChange }: SyrupFi
 
   const field = (name: FieldName) => {
     const next = name === 'days' && !row.unfolded ? undefined : fieldNames[fieldNames.indexOf(name) + 1];
+    const wholeRow = room < (name === 'dose' || name === 'bottle' ? 350 : 250);
+    // The 1 mL that is filled in steps aside, so that typing 5 gives 5 and not 15.
+    const yields = name === 'strengthMl' && focused === name && !volumeTyped;
     return (
-      <View
-        key={name}
-        style={[styles.cell, narrow && (name === 'dose' || name === 'bottle') && styles.wholeRow]}
-      >
+      <View key={name} style={[styles.cell, wholeRow && styles.wholeRow]}>
         <NumberField
           ref={(input) => void (inputs.current[name] = input)}
           rule={ruleOf(row, name)}
           label={labelOf(name)}
-          value={row[name]}
+          value={yields ? '' : row[name]}
+          placeholder={yields ? row[name] : undefined}
           invalid={Boolean(errorOf(name))}
-          onChangeText={(text) => onChange({ ...row, [name]: text })}
+          onChangeText={(text) => {
+            if (yields) setVolumeTyped(true);
+            onChange({ ...row, [name]: text });
+          }}
           onFocus={() => setFocused(name)}
           onBlur={() => setFocused((current) => (current === name ? undefined : current))}
           autoFocus={autoFocus && name === 'dose'}
-          // Typing 5 where 1 is filled in must give 5, not 15.
-          selectTextOnFocus
           enterKeyHint={next ? 'next' : 'done'}
           submitBehavior={next && 'submit'}
           onSubmitEditing={() => next && inputs.current[next]?.focus()}

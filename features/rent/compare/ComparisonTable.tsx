@@ -57,12 +57,12 @@ export function ComparisonTable({ lines }: { lines: TableLine[] }) {
               aria-label={`${letters[index]}: ${text}${best ? `, ${t('rent.compare.best')}` : ''}`}
               variant={best ? 'label' : 'detail'}
               color={best ? 'accent' : 'text'}
-              align="right"
+              align={stacked ? undefined : 'right'}
               tabular
               maxScale={maxScale}
               style={cellStyle}
             >
-              {stacked ? `${text} · ${letters[index]}` : text}
+              {stacked ? `${letters[index]}: ${text}` : text}
             </Text>
           ))}
         </Row>

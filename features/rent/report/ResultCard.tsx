@@ -40,7 +40,7 @@ export function ResultCard({ figures, compact, onDetails }: Props) {
         />
         {onDetails && compact && (
           <IconButton
-            variant="primary"
+            variant="onBrand"
             icon="stats-chart"
             label={t('rent.report.open')}
             disabled={!profit}
