@@ -8,7 +8,7 @@ import type { Catalogue } from './useCatalogue';
 export function CatalogueWait({ catalogue: { fetchStatus, isError, refetch } }: { catalogue: Catalogue }) {
   const { t } = useTranslation();
   const offline = fetchStatus === 'paused';
-  if (!offline && (!isError || fetchStatus === 'fetching')) return <Skeleton cards={4} />;
+  if (!offline && (!isError || fetchStatus === 'fetching')) return <Skeleton />;
   return (
     <EmptyState
       icon="cloud-offline-outline"

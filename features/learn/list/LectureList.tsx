@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Platform } from 'react-native';
+import { FlatList, Platform, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { scrollProps } from '@/components/ui/Screen';
@@ -22,6 +22,9 @@ type Props = {
   onRefresh: () => Promise<unknown>;
 };
 
+/** A card with its gap, and with its share of the bars above and below the list. */
+const heightPerCard = 130;
+
 const renderHit = ({ item }: { item: Hit }) => <LectureCard {...item} />;
 const hitKey = ({ lecture }: Hit) => lecture.id;
 
@@ -36,18 +39,24 @@ export function LectureList({ lectures, topic, typed, notice, onAllTopics, onRef
     [everywhere, topic],
   );
 
+  // A keystroke or a chip draws the cards in view first. The others follow when there is time.
+  const inView = Math.ceil(useWindowDimensions().height / heightPerCard);
+  const filter = `${topic} ${typed}`;
+  const shown = useDeferredValue(filter) === filter ? hits : hits.slice(0, inView);
+
   const list = useRef<FlatList<Hit>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topic, typed]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   return (
     <FlatList
       {...scrollProps}
       ref={list}
       testID="lectures"
-      data={hits}
+      data={shown}
       renderItem={renderHit}
       keyExtractor={hitKey}
-      initialNumToRender={7}
+      initialNumToRender={inView}
+      maxToRenderPerBatch={inView}
       windowSize={3}
       // A browser would take the jump to the top for a drag, and leave the search field.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
