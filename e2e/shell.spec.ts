@@ -1,4 +1,4 @@
-import { userKey } from '@/lib/storageKeys';
+import { restartWithStorageFault } from './faults';
 import { expect, test } from './fixtures';
 import { button, choice, field, screen, sheet } from './locators';
 
@@ -9,15 +9,7 @@ test('an unknown link leads back into the app', async ({ memberPage: page }) => 
 });
 
 test('the error screen recovers once the fault has passed', async ({ memberPage: page }) => {
-  await page.addInitScript((failing) => {
-    const { getItem } = Storage.prototype;
-    Storage.prototype.getItem = function (key) {
-      if (key !== failing) return getItem.call(this, key);
-      Storage.prototype.getItem = getItem;
-      throw new Error('The disk is busy.');
-    };
-  }, userKey);
-  await page.reload();
+  await restartWithStorageFault(page);
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await button(page, 'Retry').click();
   await expect(field(page, 'mL per dose')).toBeVisible();

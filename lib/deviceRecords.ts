@@ -1,6 +1,7 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { parseStored } from './schemas';
 import { recordPrefix } from './storageKeys';
 
 export type Disk = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'>;
@@ -27,15 +28,6 @@ export type DeviceRecords = Awaited<ReturnType<typeof openDeviceRecords>>;
 // A stored value is `{"unsent":…,"item":…}`.
 const isUnsent = (stored: string) => stored.startsWith('{"unsent":true');
 
-function readItem<Item>(schema: ZodType<Item>, stored: string) {
-  try {
-    return schema.parse(JSON.parse(stored).item);
-  } catch {
-    // One unreadable record stays on disk as it is, and does not take the others with it.
-    return undefined;
-  }
-}
-
 /**
  * Loads what one user keeps on this device. Each record has its own key, so a write never touches
  * another record and no value nears Android's limit for a row.
@@ -52,8 +44,10 @@ export async function openDeviceRecords(disk: Disk, userId: string) {
   function openCollection<Item>(spec: CollectionSpec<Item>): Collection<Item> {
     const prefix = `${recordPrefix(userId)}${spec.name}/`;
     const items: Record<string, Item> = {};
+    const envelope = z.object({ item: spec.schema });
     for (const [key, stored] of atOpening) {
-      const item = key.startsWith(prefix) ? readItem(spec.schema, stored) : undefined;
+      // One unreadable record stays on disk as it is, and does not take the others with it.
+      const item = key.startsWith(prefix) ? parseStored(envelope, stored)?.item : undefined;
       if (item !== undefined) items[key.slice(prefix.length)] = item;
     }
     const store = createStore<Records<Item>>(() => items);

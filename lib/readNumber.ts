@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-export type Unit = 'won' | '%' | 'mL' | 'mg' | 'kg' | 'times' | 'days' | 'months' | 'pills';
+type Unit = 'won' | '%' | 'mL' | 'mg' | 'kg' | 'times' | 'days' | 'months' | 'pills';
 
 /** What a numeric field takes. */
 export type NumberRule = {

@@ -18,3 +18,12 @@ export const userText = (max: number, messages: { empty: string; tooLong: string
     .trim()
     .min(1, messages.empty)
     .refine((text) => characterCount(text) <= max, messages.tooLong);
+
+/** A stored JSON value, or nothing if it is missing or cannot be read. */
+export function parseStored<Value>(schema: z.ZodType<Value>, stored: string | null) {
+  try {
+    return schema.parse(JSON.parse(stored ?? ''));
+  } catch {
+    return undefined;
+  }
+}

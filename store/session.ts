@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { openDeviceRecords, type DeviceRecords } from '@/lib/deviceRecords';
+import { parseStored } from '@/lib/schemas';
 import { secureStore } from '@/lib/secureStore';
 import { sessionKey, userKey } from '@/lib/storageKeys';
 import { supabase } from '@/lib/supabase';
@@ -28,8 +29,8 @@ export async function beginSession(user: User) {
 
 /** Opens as the last user without asking the server, which can take half a minute when offline. */
 export async function restoreSession() {
-  const stored = await AsyncStorage.getItem(userKey);
-  if (stored) await open(userSchema.parse(JSON.parse(stored)));
+  const user = parseStored(userSchema, await AsyncStorage.getItem(userKey));
+  if (user) await open(user);
 }
 
 const revokeWaitMs = 3000;

@@ -1,8 +1,8 @@
 import { codeFor } from '@/dev/mail';
 import { newEmail } from '@/dev/members';
+import { restartWithStorageFault } from '@/e2e/faults';
 import { expect } from '@/e2e/fixtures';
 import { button, field, openTab, sheet } from '@/e2e/locators';
-import { userKey } from '@/lib/storageKeys';
 import { tour } from './tour';
 
 tour('account', async ({ t, member, open, shot }) => {
@@ -50,8 +50,7 @@ tour('account', async ({ t, member, open, shot }) => {
   await page.goto('/nowhere');
   await expect(page.getByText(t('shell.notFound.title'))).toBeVisible();
   await shot(page, 'not-found');
-  await page.evaluate((key) => localStorage.setItem(key, '{'), userKey);
-  await page.reload();
+  await restartWithStorageFault(page);
   await expect(page.getByText(t('shell.crash.title'))).toBeVisible();
   await shot(page, 'crash');
 });
