@@ -15,6 +15,13 @@ export class RequestError extends Error {
   }
 }
 
+export const hasCode = (error: unknown, code: string): error is RequestError =>
+  error instanceof RequestError && error.code === code;
+
+/** Whether the server turned down this one call, while others may still get through. */
+export const isRefusal = (error: unknown) =>
+  error instanceof RequestError && error.status !== 0 && error.status !== 401;
+
 /** Runs a query and parses its reply. A stale token is refreshed, and the query sent once more. */
 export async function request<Reply>(client: SupabaseClient, schema: ZodType<Reply>, query: () => Query) {
   let reply = await query();

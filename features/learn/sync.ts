@@ -1,7 +1,7 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
 import type { Collection } from '@/lib/deviceRecords';
-import { RequestError } from '@/lib/request';
-import { byServerClock, isFutureStamp, stampAfter } from '@/lib/stamps';
+import { hasCode, isRefusal } from '@/lib/request';
+import { sendStamped, stampAfter } from '@/lib/stamps';
 import { fetchProgress, upsertProgress } from './api';
 import { withServerRow, type Progress, type ProgressRow } from './rules/progress';
 
@@ -17,20 +17,10 @@ export function saveProgress(held: Held, row: Omit<ProgressRow, 'updated_at'>) {
   return held.put({ [row.lecture_id]: { ...row, completed, updated_at, pending: true } });
 }
 
-async function offer(client: SupabaseClient, row: ProgressRow) {
-  try {
-    return await upsertProgress(client, row);
-  } catch (error) {
-    if (!isFutureStamp(error)) throw error;
-    const updated_at = stampAfter(null, await byServerClock(client, row.updated_at));
-    return upsertProgress(client, { ...row, updated_at });
-  }
-}
-
 async function uploadLecture(client: SupabaseClient, held: Held, id: string) {
   // A save during the upload follows at once, since it may be the last before the app is put away.
   for (let sent = held.store.getState()[id]; sent?.pending; sent = held.store.getState()[id]) {
-    const kept = await offer(client, sent);
+    const kept = await sendStamped(client, upsertProgress, sent);
     if (held.store.getState()[id] === sent) await held.put({ [id]: { ...kept, pending: false } });
   }
 }
@@ -41,8 +31,8 @@ export async function uploadProgress(client: SupabaseClient, held: Held) {
     try {
       await uploadLecture(client, held, lecture_id);
     } catch (error) {
-      if (!(error instanceof RequestError) || error.status === 0 || error.status === 401) throw error;
-      if (error.code === foreignKeyViolation) await held.remove(lecture_id);
+      if (!isRefusal(error)) throw error;
+      if (hasCode(error, foreignKeyViolation)) await held.remove(lecture_id);
     }
   }
 }

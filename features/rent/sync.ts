@@ -1,7 +1,7 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
 import type { Collection } from '@/lib/deviceRecords';
-import { RequestError } from '@/lib/request';
-import { byServerClock, isFutureStamp, stampAfter } from '@/lib/stamps';
+import { isRefusal } from '@/lib/request';
+import { sendStamped, stampAfter } from '@/lib/stamps';
 import { fetchScenarios, upsertScenario } from './api';
 import { noFigures } from './rules/figures';
 import { isPending, type Scenario, type ScenarioRow } from './rules/scenario';
@@ -37,11 +37,7 @@ export const deleteScenario = (scenarios: Scenarios, { id, user_id }: Edit) =>
 export async function uploadScenario(client: SupabaseClient, scenarios: Scenarios, id: string) {
   const sent = scenarios.store.getState()[id];
   if (!sent || !isPending(sent)) return;
-  const kept = await upsertScenario(client, sent).catch(async (error: unknown) => {
-    if (!isFutureStamp(error)) throw error;
-    const updated_at = stampAfter(sent.based_on, await byServerClock(client, sent.updated_at));
-    return upsertScenario(client, { ...sent, updated_at });
-  });
+  const kept = await sendStamped(client, upsertScenario, sent, sent.based_on);
   // Each edit is a new object, so one made during the upload stays pending.
   if (scenarios.store.getState()[id] === sent) await scenarios.put({ [id]: synced(kept) });
 }
@@ -50,8 +46,7 @@ export async function uploadScenario(client: SupabaseClient, scenarios: Scenario
 export async function uploadPending(client: SupabaseClient, scenarios: Scenarios) {
   for (const { id } of Object.values(scenarios.store.getState()).filter(isPending)) {
     await uploadScenario(client, scenarios, id).catch((error: unknown) => {
-      const refused = error instanceof RequestError && error.status !== 0 && error.status !== 401;
-      if (!refused) throw error;
+      if (!isRefusal(error)) throw error;
     });
   }
 }
