@@ -28,7 +28,7 @@ export const consult = {
   },
   scenario: {
     net: '{{net}} a month',
-    asSent: '{{net}} a month · as sent on {{date}}',
+    asSent: '{{net}} a month · as sent',
     readOnly: 'As sent on {{date}} · read-only',
   },
   list: {

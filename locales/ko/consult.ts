@@ -26,7 +26,7 @@ export const consult: Translation<typeof english> = {
   gone: { title: '볼 수 없는 상담이에요', message: '삭제됐거나 다른 자문 약사에게 배정됐어요.' },
   scenario: {
     net: '월 순이익 {{net}}',
-    asSent: '월 순이익 {{net}} · {{date}} 기준',
+    asSent: '월 순이익 {{net}} · 질문 당시',
     readOnly: '{{date}}에 보낸 내용 · 읽기 전용',
   },
   list: {

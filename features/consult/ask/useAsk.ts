@@ -33,7 +33,8 @@ export function useAsk(id: string) {
 
   return useMutation({
     async mutationFn({ question, typed }: { question: Question; typed: TypedQuestion }) {
-      await stored(device.question.put({ draft: { id, typed, submitted: true } }));
+      const sinceFirstSend = device.question.store.getState().draft?.sinceFirstSend ?? 'unchanged';
+      await stored(device.question.put({ draft: { id, typed, sinceFirstSend } }));
       if (question.scenario_id) await uploadScenario(question.scenario_id);
       const isFirst = await insertConsultation(supabase(), { ...question, id, user_id: device.userId });
       if (!isFirst) await rescueEdits(question);

@@ -28,8 +28,9 @@ export function useQuestionForm(scenarioId: string | undefined) {
       form.subscribe({
         formState: { values: true },
         callback({ values, type }) {
-          if (type === 'change')
-            void stored(question.put({ draft: { id, typed: { ...values }, submitted: false } }));
+          if (type !== 'change') return;
+          const sinceFirstSend = question.store.getState().draft?.sinceFirstSend && 'edited';
+          void stored(question.put({ draft: { id, typed: { ...values }, sinceFirstSend } }));
         },
       }),
     [form, id, question],

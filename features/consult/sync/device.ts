@@ -14,8 +14,8 @@ const questionDraftSchema = z.object({
     question: z.string(),
     scenario_id: z.string().nullable(),
   }),
-  /** Whether Send was pressed after the last edit. */
-  submitted: z.boolean(),
+  /** Once Send has been pressed, the server may have this very text, or one from before an edit. */
+  sinceFirstSend: z.enum(['unchanged', 'edited']).optional(),
 });
 
 /** All that one user's device holds of their consultations. */

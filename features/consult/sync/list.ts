@@ -13,7 +13,7 @@ async function dropDelivered({ reads, question }: Device, listed: Listed) {
   const known = marks.filter(([id, { upTo }]) => upTo <= (listed.get(id)?.read_up_to ?? Infinity));
   await reads.remove(...known.map(([id]) => id));
   const { draft } = question.store.getState();
-  if (draft?.submitted && listed.has(draft.id)) await question.remove('draft');
+  if (draft?.sinceFirstSend === 'unchanged' && listed.has(draft.id)) await question.remove('draft');
 }
 
 /** Held threads follow the list, so that a reply can be read offline and what was erased leaves the device. */

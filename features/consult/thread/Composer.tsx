@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -27,6 +27,16 @@ export function Composer({ id, closed, onSend }: { id: string; closed: boolean; 
   const input = useRef<TextInput>(null);
   const standIn = useRef<TextInput>(null);
   const [field, setField] = useState({ key: 0, autoFocus: platformProps.autoFocus && !closed });
+  const liveKey = useRef(field.key);
+  // A phone may mount the new field before the stand-in gets the focus, which must never stay there.
+  useEffect(() => {
+    if (field.autoFocus) input.current?.focus();
+  }, [field]);
+
+  function keepDraft(text: string) {
+    // A field that was sent can still report its text, as the keyboard lets go of it.
+    if (field.key === liveKey.current) void stored(text ? drafts.put({ [id]: text }) : drafts.remove(id));
+  }
 
   // A Korean keyboard holds on to the last syllable, and puts it back into a field that was only
   // emptied. So each message gets a new field, and a stand-in keeps the keyboard up in between.
@@ -37,7 +47,7 @@ export function Composer({ id, closed, onSend }: { id: string; closed: boolean; 
     if (autoFocus) standIn.current?.focus();
     void stored(queueMessage(device, { id: randomUUID(), consultation_id: id, body: draft.body }));
     void stored(drafts.remove(id));
-    setField({ key: field.key + 1, autoFocus });
+    setField({ key: ++liveKey.current, autoFocus });
     onSend();
   }
 
@@ -57,7 +67,7 @@ export function Composer({ id, closed, onSend }: { id: string; closed: boolean; 
             editable={!closed}
             autoFocus={field.autoFocus}
             value={typed}
-            onChangeText={(text) => void stored(text ? drafts.put({ [id]: text }) : drafts.remove(id))}
+            onChangeText={keepDraft}
             onKeyPress={(event) => {
               if (!isSendKey(event.nativeEvent)) return;
               event.preventDefault();

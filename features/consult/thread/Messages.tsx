@@ -27,15 +27,13 @@ import type { useReading } from './useReading';
 const nearEnd = 40;
 
 type Props = ReturnType<typeof useReading> & {
-  thread: Thread;
   /** Whether the last poll failed. */ stale: boolean;
 };
 
 export function Messages({
-  thread,
   stale,
   transcript,
-  shown,
+  shown: thread,
   firstUnreadId,
   held,
   onAway,
@@ -45,7 +43,7 @@ export function Messages({
   const device = useDevice();
   const now = useNow();
   const online = useOnline();
-  const entries = useMemo(() => timeline(shown), [shown]);
+  const entries = useMemo(() => timeline(thread.messages), [thread.messages]);
   const [opened, setOpened] = useState<Message>();
   const nameOf = ({ sender_id }: Message) => senderName(t, thread, sender_id, device.userId);
   const older = useOlder(thread);

@@ -11,7 +11,7 @@ import { formatWon } from '@/lib/format';
 import { space } from '@/styles/tokens';
 import type { Thread } from '../rules/consultation';
 import { ScenarioTile } from '../ScenarioTile';
-import { dateText, senderName } from '../wording';
+import { dateText, senderName, siteText } from '../wording';
 
 export function QuestionCard({ thread, onLeave }: { thread: Thread; onLeave?: () => void }) {
   const { t, i18n } = useTranslation();
@@ -27,11 +27,14 @@ export function QuestionCard({ thread, onLeave }: { thread: Thread; onLeave?: ()
         detail={mine ? date : `${senderName(t, thread, thread.user_id, userId)} · ${date}`}
       />
       <Text selectable>{thread.question}</Text>
+      <Text variant="detail" color="muted">
+        {siteText(t, thread)}
+      </Text>
       {scenario && (
         <ScenarioTile
           variant="sunken"
           name={scenario.name}
-          detail={t('consult.scenario.asSent', { net: formatWon(calculateProfit(scenario).net), date })}
+          detail={t('consult.scenario.asSent', { net: formatWon(calculateProfit(scenario).net) })}
           onPress={() => {
             onLeave?.();
             router.push(`/consultation/${thread.id}/figures`);

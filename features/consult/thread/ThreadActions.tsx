@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -47,6 +48,7 @@ export function ThreadActions({ thread }: { thread: Thread }) {
           />
         )}
       </Row>
+      {thread.messages.length > shortThread && <Divider />}
       {sheet === 'question' && (
         <Sheet title={thread.region} onClose={dismiss}>
           <QuestionCard thread={thread} onLeave={dismiss} />

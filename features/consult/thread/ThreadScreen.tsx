@@ -5,7 +5,6 @@ import { TopBar } from '@/components/ui/TopBar';
 import type { Thread } from '../rules/consultation';
 import { StatusBadge } from '../StatusBadge';
 import { useThread } from '../useThread';
-import { siteText } from '../wording';
 import { Composer } from './Composer';
 import { Messages } from './Messages';
 import { MissingThread } from './MissingThread';
@@ -19,16 +18,21 @@ export function ThreadScreen() {
   return <Conversation key={id} thread={load.thread} stale={load.refresh.isError} />;
 }
 
-function Conversation({ thread, stale }: { thread: Thread; stale: boolean }) {
+export function Conversation({ thread, stale }: { thread: Thread; stale: boolean }) {
   const { t } = useTranslation();
+  const site = t(`consult.siteTypes.${thread.site_type}`);
   const reading = useReading(thread);
   return (
     <Screen>
-      <TopBar back="/consult" title={thread.region} subtitle={siteText(t, thread)}>
+      <TopBar
+        back="/consult"
+        title={thread.region}
+        subtitle={thread.other_name ? `${site} · ${thread.other_name}` : site}
+      >
         <StatusBadge status={thread.status} />
       </TopBar>
       <ThreadActions thread={thread} />
-      <Messages thread={thread} stale={stale} {...reading} />
+      <Messages stale={stale} {...reading} />
       <Composer id={thread.id} closed={thread.status === 'closed'} onSend={reading.showLatest} />
     </Screen>
   );

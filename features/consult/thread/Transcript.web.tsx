@@ -1,5 +1,5 @@
 import { Fragment, useImperativeHandle, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import type { TranscriptProps } from './Transcript';
 
 /**
@@ -46,6 +46,7 @@ export function Transcript({
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexDirection: 'column-reverse' },
+  // The browser's own anchoring would hold on to the top as older messages arrive.
+  scroller: { flexDirection: 'column-reverse', overflowAnchor: 'none' } as ViewStyle,
   content: { flexGrow: 1 },
 });

@@ -10,11 +10,12 @@ import type { TranscriptHandle } from './Transcript';
  * Where the reader is in a thread. While they are further up, arriving messages are held back: they
  * move nothing on any platform, and stay unread.
  */
-export function useReading({ id, messages, last_number }: Thread) {
+export function useReading(thread: Thread) {
+  const { id, messages } = thread;
   const device = useDevice();
   const transcript = useRef<TranscriptHandle>(null);
-  const [heldAfter, setHeldAfter] = useState<number>();
-  const seenUpTo = heldAfter ?? last_number;
+  const [onLeavingEnd, setOnLeavingEnd] = useState<Thread>();
+  const { last_number: seenUpTo, status, closed_at } = onLeavingEnd ?? thread;
   const shown = useMemo(
     () => messages.filter(({ number, sender_id }) => number <= seenUpTo || sender_id === device.userId),
     [messages, seenUpTo, device],
@@ -37,14 +38,14 @@ export function useReading({ id, messages, last_number }: Thread) {
 
   return {
     transcript,
-    shown,
+    shown: { ...thread, messages: shown, status, closed_at },
     firstUnreadId: firstUnread?.id,
     /** How many messages wait below. Undefined while the reader is at the end. */
-    held: heldAfter === undefined ? undefined : messages.length - shown.length,
-    onAway: (away: boolean) => setHeldAfter(away ? seenUpTo : undefined),
+    held: onLeavingEnd && messages.length - shown.length,
+    onAway: (away: boolean) => setOnLeavingEnd((earlier) => (away ? (earlier ?? thread) : undefined)),
     showLatest() {
       transcript.current?.scrollToLatest();
-      setHeldAfter(undefined);
+      setOnLeavingEnd(undefined);
     },
   };
 }
