@@ -32,3 +32,11 @@ export const loseNextReply = (page: Page, table: string) =>
     },
     { times: 1 },
   );
+
+/** Makes requests wait, and returns what lets them go on. */
+export async function holdRequests(page: Page, pattern: string) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(pattern, (route) => released.then(() => route.fallback()));
+  return release;
+}

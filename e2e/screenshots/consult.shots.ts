@@ -2,7 +2,7 @@ import { ask, assign, assignedThread, newAdvisor, say } from '@/dev/consultation
 import { sql } from '@/dev/database';
 import type { TestMember } from '@/dev/members';
 import { fill, fullSite, seedScenario } from '@/e2e/calculators';
-import { cards, messages, transcript } from '@/e2e/consult';
+import { cards, holdRequests, messages, transcript } from '@/e2e/consult';
 import { expect } from '@/e2e/fixtures';
 import { button, choice, field, openTab, sheet } from '@/e2e/locators';
 import { closeConsultation } from '@/features/consult/api';
@@ -83,11 +83,8 @@ tour('consult-ask', async ({ t, language, member, open, shot }) => {
   await shot(page, 'offline');
   await page.context().setOffline(false);
 
-  let fail = () => {};
-  const failing = new Promise<void>((resolve) => (fail = resolve));
-  await page.route('**/my_consultations?*', (route) =>
-    failing.then(() => route.fulfill({ status: 500, json: {} })),
-  );
+  await page.route('**/my_consultations?*', (route) => route.fulfill({ status: 500, json: {} }));
+  const fail = await holdRequests(page, '**/my_consultations?*');
   await button(page, t('consult.ask.send')).click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await shot(page, 'thread-loading');

@@ -6,7 +6,7 @@ import { isWaiting } from './rules/outgoing';
 import { sendWaiting } from './sync/outbox';
 import { sendReads } from './sync/reads';
 import { useDevice } from './useDevice';
-import { threadKey } from './useThread';
+import { refreshKey } from './useRefresh';
 
 /** Sends waiting messages and read marks, whichever screen is open. */
 export function ConsultSync() {
@@ -17,7 +17,7 @@ export function ConsultSync() {
 
   useUploader('messages', messagesWait, async () => {
     await sendWaiting(supabase(), device);
-    void queries.invalidateQueries({ queryKey: threadKey });
+    void queries.invalidateQueries({ queryKey: refreshKey });
   });
   useUploader('readMarks', marksWait, () => sendReads(supabase(), device));
   return null;

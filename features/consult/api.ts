@@ -1,7 +1,7 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
 import { z, type ZodObject } from 'zod';
 import { nilId, request, requestAll, RequestError } from '@/lib/request';
-import { messageSchema, newsSchema, summarySchema, threadSchema, type Message } from './rules/consultation';
+import { messageSchema, newsSchema, summarySchema, threadSchema } from './rules/consultation';
 import type { Refusal } from './rules/outgoing';
 import type { Question } from './rules/question';
 

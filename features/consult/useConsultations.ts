@@ -21,7 +21,7 @@ export function useConsultations() {
 
 export function useListRefresh(interval: number) {
   const device = useDevice();
-  return useRefresh(['consultations'], () => refreshList(supabase(), device), interval);
+  return useRefresh('list', () => refreshList(supabase(), device), interval);
 }
 
 export function useUnreadCount() {

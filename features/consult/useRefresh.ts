@@ -1,16 +1,14 @@
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+
+export const refreshKey = ['consultations'];
 
 export type Refresh = ReturnType<typeof useRefresh>;
 
 /** Runs `refresh` when the caller's screen comes into view, and at each interval while it stays there. */
-export function useRefresh(
-  queryKey: QueryKey,
-  refresh: () => Promise<unknown>,
-  refetchInterval: number | false,
-) {
+export function useRefresh(name: string, refresh: () => Promise<unknown>, refetchInterval: number | false) {
   return useQuery({
-    queryKey,
+    queryKey: [...refreshKey, name],
     queryFn: () => refresh().then(() => null),
     enabled: useIsFocused(),
     refetchInterval,

@@ -59,7 +59,7 @@ function ScenarioSheet({ linked, onChange, onClose }: Props & { onClose: () => v
   return (
     <Sheet title={t('consult.ask.link.choose')} onClose={onClose}>
       {scenarios.length > rowsAtOnce && (
-        <SearchField label={t('rent.list.search')} value={search} onChangeText={setSearch} />
+        <SearchField label={t('consult.ask.link.search')} value={search} onChangeText={setSearch} />
       )}
       <View role="radiogroup" aria-label={t('consult.ask.link.choose')}>
         <ListGroup>

@@ -92,6 +92,8 @@ function Consultations({ advises, filter }: { advises: boolean; filter: (typeof 
     <FlatList
       {...scrollProps}
       data={inGroups(shown, id).flatMap((group) => [group, ...group.data])}
+      // Without cards, a keyboard needs the list itself to scroll it.
+      tabIndex={shown.length === 0 ? 0 : undefined}
       initialNumToRender={7}
       windowSize={5}
       keyExtractor={(item) => ('key' in item ? item.key : item.id)}

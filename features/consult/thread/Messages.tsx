@@ -9,7 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { useOnline } from '@/hooks/useOnline';
 import { supabase } from '@/lib/supabase';
-import { space } from '@/styles/tokens';
+import { useColors } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
 import type { Message, Thread } from '../rules/consultation';
 import { timeline } from '../rules/timeline';
 import { loadOlder } from '../sync/threads';
@@ -146,7 +147,7 @@ function Ending({ thread: { id, status, messages, closed_at }, now }: { thread: 
 function ToLatest({ held, onPress }: { held: number; onPress: () => void }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.toLatest}>
+    <View style={[styles.toLatest, { backgroundColor: useColors().ground }]}>
       {held > 0 ? (
         <Button
           small
@@ -166,5 +167,12 @@ const styles = StyleSheet.create({
   below: { paddingHorizontal: space.lg, paddingBottom: space.md },
   note: { marginTop: space.md },
   stale: { position: 'absolute', top: space.xs, alignSelf: 'center', maxWidth: '92%', pointerEvents: 'none' },
-  toLatest: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
+  // The rim parts the button from a bubble of the same colour.
+  toLatest: {
+    position: 'absolute',
+    bottom: space.sm,
+    alignSelf: 'center',
+    padding: 3,
+    borderRadius: radius.pill,
+  },
 });
