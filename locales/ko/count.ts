@@ -97,12 +97,12 @@ export const count: Translation<typeof english> = {
   },
   doubts: {
     open: '{{count}}곳을 확인해 주세요',
-    showing: '{{count}}곳 중 {{number}}번째: 표시가 맞나요?',
+    showing: '표시가 맞나요? ({{number}}/{{count}})',
     checked: '{{count}}곳을 확인했어요',
     show: '위치 보기',
   },
   trays: {
-    inAll: '(트레이 {{trays}}개)',
+    inAll: '(트레이 {{trays}}개 합계)',
     shown: '트레이 {{number}}/{{trays}}',
     previous: '이전 트레이',
     next: '다음 트레이',

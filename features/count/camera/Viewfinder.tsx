@@ -5,25 +5,29 @@ import { Text } from '@/components/ui/Text';
 import { useOnline } from '@/hooks/useOnline';
 import { radius, space } from '@/styles/tokens';
 import { photoColors } from '../photo/colors';
+import { useJob } from '../useJob';
 
-/** The room for the live picture, with a line of advice over it. */
+/** The room for the live picture. The advice on it covers pills, so it goes after the first count. */
 export function Viewfinder({ focused, children }: { focused: boolean; children: ReactNode }) {
   const { t } = useTranslation();
   const offline = !useOnline() && focused;
+  const first = useJob((job) => job.trays.length === 0);
   return (
     <View style={styles.viewfinder}>
       {children}
-      <View style={styles.hint}>
-        <Text
-          role="status"
-          variant="label"
-          color={offline ? 'warning' : 'text'}
-          align="center"
-          maxScale={1.4}
-        >
-          {t(offline ? 'count.failure.offline.title' : 'count.camera.hint')}
-        </Text>
-      </View>
+      {(first || offline) && (
+        <View style={styles.hint}>
+          <Text
+            role="status"
+            variant="label"
+            color={offline ? 'warning' : 'text'}
+            align="center"
+            maxScale={1.4}
+          >
+            {t(offline ? 'count.failure.offline.title' : 'count.camera.hint')}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -38,7 +38,12 @@ export function Counting({ shot }: { shot: Shot }) {
             onPress={() => goBack('/count')}
           />
           {failure && failure !== 'badPhoto' && (
-            <Button icon="refresh" label={t('common.retry')} onPress={retry} />
+            <Button
+              icon="refresh"
+              label={t('common.retry')}
+              disabled={failure === 'offline'}
+              onPress={retry}
+            />
           )}
         </SideBySide>
       </Pinned>

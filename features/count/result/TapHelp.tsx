@@ -3,9 +3,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { PillKind } from '@/supabase/functions/count-pills/contract';
-import { maxZoom } from '../rules/viewport';
+import { maxZoom, zoomIn, zoomOut } from '../rules/viewport';
 import type { Viewer } from '../viewer/useViewport';
-import { zoomIn, zoomOut } from '../viewer/useWheelAndKeys';
 
 /** What a tap on the photo does, and zoom for one hand, a mouse or a keyboard. */
 export function TapHelp({ kind, bare, viewer }: { kind: PillKind; bare: boolean; viewer: Viewer }) {
@@ -14,7 +13,7 @@ export function TapHelp({ kind, bare, viewer }: { kind: PillKind; bare: boolean;
   return (
     <Row>
       <Column fill>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxScale={1.5}>
           {t(`count.help.${bare ? 'hidden' : kind}`)}
         </Text>
       </Column>

@@ -12,7 +12,7 @@ import { useChangeTray } from '../useJob';
 import { PhotoViewer } from '../viewer/PhotoViewer';
 import { useViewport } from '../viewer/useViewport';
 import { amountsIn } from '../wording';
-import { CorrectTotals } from './CorrectTotals';
+import { CorrectSheet } from './CorrectSheet';
 import { Findings } from './Findings';
 import { Headline } from './Headline';
 import { KindTiles } from './KindTiles';
@@ -26,6 +26,7 @@ export function TrayResult({ tray }: { tray: Tray }) {
   const viewer = useViewport(tray.photo);
   const cramped = useCramped();
   const [bare, setBare] = useState(false);
+  const [correcting, setCorrecting] = useState(false);
   const [chosenKind, chooseKind] = useState<PillKind>();
   const kind = chosenKind ?? (amountsIn([tray]).main.unit === 'capsules' ? 'capsule' : 'whole');
   // Nothing changes unseen: while the markers are hidden, a tap only brings them back.
@@ -41,7 +42,11 @@ export function TrayResult({ tray }: { tray: Tray }) {
           disabled={tray.history.length === 0}
           onPress={() => change(undo)}
         />
-        <CorrectTotals tray={tray} />
+        <IconButton
+          icon="create-outline"
+          label={t('count.correct.title')}
+          onPress={() => setCorrecting(true)}
+        />
         <IconButton
           icon={bare ? 'eye-off-outline' : 'eye-outline'}
           variant={bare ? 'primary' : 'filled'}
@@ -49,7 +54,13 @@ export function TrayResult({ tray }: { tray: Tray }) {
           onPress={() => setBare(!bare)}
         />
       </TopBar>
-      <PhotoViewer tray={tray} viewer={viewer} bare={bare} onTap={onTap} />
+      <PhotoViewer
+        tray={tray}
+        viewer={viewer}
+        bare={bare}
+        onTap={onTap}
+        onActivate={() => setCorrecting(true)}
+      />
       <TraySwitcher tray={tray} />
       <Panel>
         <Headline />
@@ -60,6 +71,7 @@ export function TrayResult({ tray }: { tray: Tray }) {
         <TapHelp kind={kind} bare={bare} viewer={viewer} />
       </Panel>
       <NextSteps />
+      {correcting && <CorrectSheet tray={tray} onClose={() => setCorrecting(false)} />}
     </>
   );
 }

@@ -30,29 +30,26 @@ export function inReadingOrder<Pill extends Box>(pills: readonly Pill[]) {
   return rows.sort((a, b) => a.sumY / a.pills.length - b.sumY / b.pills.length).flatMap((row) => row.pills);
 }
 
-/**
- * The room that a typical pill has to itself, in pixels of the photo. The box of a slanted oblong
- * overlaps its neighbours, so the distance between neighbours counts as well.
- */
+/** The width that a pill has to itself. The box of a slanted oblong is wider: it overlaps its neighbours. */
+const roomOf = (pill: Box, pills: readonly Box[]) =>
+  pills.reduce(
+    (room, other) => (other === pill ? room : Math.min(room, distance(pill, other))),
+    Math.min(pill.w, pill.h),
+  );
+
+/** The room of a typical pill, in pixels of the photo. It sizes the markers. */
 export function pillPitch(pills: readonly Box[], photo: Size) {
   const stride = Math.ceil(pills.length / 40);
-  const rooms = pills
-    .filter((_, index) => index % stride === 0)
-    .map((pill) =>
-      pills.reduce(
-        (room, other) => (other === pill ? room : Math.min(room, distance(pill, other))),
-        Math.min(pill.w, pill.h),
-      ),
-    );
+  const rooms = pills.filter((_, index) => index % stride === 0).map((pill) => roomOf(pill, pills));
   return median(rooms) || Math.max(photo.width, photo.height) / 24;
 }
 
-/** The pill that a tap at `point` means. A tap on an unmarked neighbour means none. */
+/** The pill, or marker, that a tap at `point` lies on. A tap on an unmarked neighbour means none. */
 export function pillAt<Pill extends Box>(pills: readonly Pill[], point: Point, pitch: number) {
-  const under = pills.filter(({ x, y, w, h }) => {
-    const shrink = Math.min(0.5, (0.65 * pitch) / Math.min(w, h));
-    const reach = (side: number) => Math.max(side * shrink, pitch / 2);
-    return Math.hypot((point.x - x) / reach(w), (point.y - y) / reach(h)) <= 1;
-  });
+  const covers = ({ x, y, w, h }: Box, share: number) =>
+    Math.hypot((point.x - x) / Math.max(w * share, pitch), (point.y - y) / Math.max(h * share, pitch)) <= 0.5;
+  const under = pills.filter(
+    (pill) => covers(pill, 1) && covers(pill, roomOf(pill, pills) / (Math.min(pill.w, pill.h) || 1)),
+  );
   return cheapest(under, (pill) => distance(pill, point));
 }

@@ -7,6 +7,7 @@ import type { Point, Size } from './layout';
 export type Stage = { photo: Size; frame: Size };
 /** The point of the photo in the middle of the frame, and the zoom, where 1 shows the whole photo. */
 export type Viewport = Point & { zoom: number };
+export type Move = (stage: Stage, view: Viewport) => Viewport;
 
 export const maxZoom = 12;
 
@@ -77,6 +78,9 @@ export function zoomed(stage: Stage, view: Viewport, factor: number, focus?: Poi
   const pull = view.zoom / zoom;
   return bounded(stage, { x: x + (view.x - x) * pull, y: y + (view.y - y) * pull, zoom });
 }
+
+export const zoomIn: Move = (stage, view) => zoomed(stage, view, 2);
+export const zoomOut: Move = (stage, view) => zoomed(stage, view, 1 / 2);
 
 /** A close look at `box`, with its neighbours around it. */
 export function closeUp(stage: Stage, { x, y, w, h }: Box) {

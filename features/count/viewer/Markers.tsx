@@ -18,9 +18,13 @@ export function Markers({ tray, stage, view }: Props) {
   const [width, height] = [stage.frame.width + 2 * overscan, stage.frame.height + 2 * overscan];
   const scale = scaleAt(stage, view.zoom);
   const { radius, numbered } = markerSize(tray.pitch * scale);
+  const within =
+    (margin: number) =>
+    ({ x, y }: Point) =>
+      Math.min(x, y, stage.frame.width - x, stage.frame.height - y) > -margin;
   const inView = tray.markers
     .map((marker, index) => ({ marker, number: index + 1, ...toFrame(stage, view, marker) }))
-    .filter(({ x, y }) => x > -overscan && y > -overscan && x < width - overscan && y < height - overscan);
+    .filter(within(overscan));
 
   return (
     <Svg width={width} height={height} viewBox={`${-overscan} ${-overscan} ${width} ${height}`}>
@@ -49,9 +53,11 @@ export function Markers({ tray, stage, view }: Props) {
         );
       })}
       {numbered &&
-        inView.map(({ marker, number, x, y }) => (
-          <MarkerNumber key={`${marker.x} ${marker.y}`} number={number} x={x} y={y} radius={radius} />
-        ))}
+        inView
+          .filter(within(radius))
+          .map(({ marker, number, x, y }) => (
+            <MarkerNumber key={`${marker.x} ${marker.y}`} number={number} x={x} y={y} radius={radius} />
+          ))}
     </Svg>
   );
 }
@@ -92,8 +98,8 @@ function DoubtRing({ x, y, w, h }: Box) {
   const ring = { cx: x, cy: y, rx: 0.55 * w + 4, ry: 0.55 * h + 4, fill: 'none' };
   return (
     <G testID="doubt">
-      <Ellipse {...ring} stroke={photoColors.veil} strokeWidth={4.5} />
-      <Ellipse {...ring} stroke={photoColors.doubt} strokeWidth={2.5} strokeDasharray="7 4" />
+      <Ellipse {...ring} stroke={photoColors.veil} strokeWidth={5} />
+      <Ellipse {...ring} stroke={photoColors.doubt} strokeWidth={3.5} strokeDasharray="8 3" />
     </G>
   );
 }

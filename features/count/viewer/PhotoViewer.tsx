@@ -13,12 +13,19 @@ import { usePhotoGesture } from './usePhotoGesture';
 import type { Viewer } from './useViewport';
 import { useWheelAndKeys } from './useWheelAndKeys';
 
-type Props = { tray: Tray; viewer: Viewer; bare: boolean; onTap: (point: Point) => void };
+type Props = {
+  tray: Tray;
+  viewer: Viewer;
+  bare: boolean;
+  onTap: (point: Point) => void;
+  /** A screen reader's double tap, which would otherwise land on whatever is in the middle. */
+  onActivate: () => void;
+};
 
 /** A tray's photo under its markers, to zoom, drag and tap. */
 export function PhotoViewer(props: Props) {
   const { t } = useTranslation();
-  const { tray, viewer } = props;
+  const { tray, viewer, onActivate } = props;
   const frame = useRef<View>(null);
   useWheelAndKeys(frame, viewer);
   return (
@@ -29,6 +36,9 @@ export function PhotoViewer(props: Props) {
       testID="photo-viewer"
       tabIndex={0}
       aria-label={t('count.result.photo', { count: tray.markers.length })}
+      accessibilityActions={[{ name: 'activate', label: t('count.correct.title') }]}
+      onAccessibilityAction={onActivate}
+      onAccessibilityTap={onActivate}
       onLayout={({ nativeEvent }) => viewer.resize(nativeEvent.layout)}
       style={styles.frame}
     >

@@ -12,9 +12,7 @@ export function shapePath(kind: PillKind, { x, y }: Point, radius: number) {
 
 /** A marker leaves the rim of its pill in sight. Too small for a number, it is a dot until the user zooms in. */
 export function markerSize(pitchOnScreen: number) {
-  const numbered = pitchOnScreen >= 19;
-  const radius = numbered
-    ? Math.min(Math.max(0.3 * pitchOnScreen, 10.5), 0.42 * pitchOnScreen, 16)
-    : Math.max(0.3 * pitchOnScreen, 2);
-  return { radius, numbered };
+  const numbered = pitchOnScreen >= 16;
+  const legible = numbered ? Math.min(0.45 * pitchOnScreen, 10.5) : 2;
+  return { radius: Math.min(Math.max(0.3 * pitchOnScreen, legible), 16), numbered };
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import type { Size } from '../rules/layout';
-import { bounded, wholePhoto, type Stage, type Viewport } from '../rules/viewport';
+import { bounded, wholePhoto, type Move, type Stage, type Viewport } from '../rules/viewport';
 
 export type Viewer = ReturnType<typeof useViewport>;
 
@@ -34,5 +34,3 @@ export function useViewport(photo: Size) {
     },
   };
 }
-
-export type Move = (stage: Stage, view: Viewport) => Viewport;

@@ -1,10 +1,7 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { Platform, type View } from 'react-native';
-import { dragged, wholePhoto, zoomed } from '../rules/viewport';
-import type { Move, Viewer } from './useViewport';
-
-export const zoomIn: Move = (stage, view) => zoomed(stage, view, 2);
-export const zoomOut: Move = (stage, view) => zoomed(stage, view, 1 / 2);
+import { dragged, wholePhoto, zoomed, zoomIn, zoomOut, type Move } from '../rules/viewport';
+import type { Viewer } from './useViewport';
 
 const nudge =
   (x: number, y: number): Move =>

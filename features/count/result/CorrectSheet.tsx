@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -15,27 +14,20 @@ import { useChangeTray } from '../useJob';
 import { KindLabel } from './KindLabel';
 
 /** Corrects a tray without pointing at the photo: by screen reader or keyboard, or for a pill under another. */
-export function CorrectTotals({ tray }: { tray: Tray }) {
+export function CorrectSheet({ tray, onClose }: { tray: Tray; onClose: () => void }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
   return (
-    <>
-      <IconButton icon="create-outline" label={t('count.correct.title')} onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet title={t('count.correct.title')} onClose={close}>
-          <ListGroup>
-            {PILL_KINDS.map((kind) => (
-              <Stepper key={kind} kind={kind} count={trayTotals(tray)[kind]} />
-            ))}
-          </ListGroup>
-          <Text variant="caption" color="muted">
-            {t('count.correct.how')}
-          </Text>
-          <Button label={t('common.done')} onPress={close} />
-        </Sheet>
-      )}
-    </>
+    <Sheet title={t('count.correct.title')} onClose={onClose}>
+      <ListGroup>
+        {PILL_KINDS.map((kind) => (
+          <Stepper key={kind} kind={kind} count={trayTotals(tray)[kind]} />
+        ))}
+      </ListGroup>
+      <Text variant="caption" color="muted">
+        {t('count.correct.how')}
+      </Text>
+      <Button label={t('common.done')} onPress={onClose} />
+    </Sheet>
   );
 }
 
