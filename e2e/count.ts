@@ -1,18 +1,19 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { doubleCounter, fixedReply } from '@/dev/countDouble';
 import { testPorts } from '@/dev/ports';
 import type { Point } from '@/features/count/rules/layout';
-import type { CountReply, PillKind } from '@/supabase/functions/count-pills/contract';
+import { PILL_KINDS, type CountReply, type PillKind } from '@/supabase/functions/count-pills/contract';
 import { trayPhoto } from '@/training/trayPhoto';
 import { expect, test } from './fixtures';
-import { button, openTab } from './locators';
+import { button, choice, openTab } from './locators';
 
 type Contents = Partial<Record<PillKind, number>>;
 
 /** Chromium remembers its camera's size, so every tray is rendered at the same one. */
-export const traySize = { width: 1440, height: 1440 };
+const traySize = { width: 1440, height: 1440 };
 export const checkTray = { whole: 20, half: 2 };
 
 const rendered = new Map<string, ReturnType<typeof trayPhoto>>();
@@ -112,4 +113,55 @@ export async function swipe(page: Page, ...fingers: [Point, Point][]) {
     });
   }
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export async function expectTotals(
+  page: Page,
+  headline: string,
+  { whole = 0, half = 0, capsule = 0 }: Contents,
+) {
+  await expect(total(page)).toHaveText(headline, { useInnerText: true });
+  for (const name of [`Whole ${whole}`, `Half ${half}`, `Capsule ${capsule}`])
+    await expect(choice(page, name)).toBeVisible();
+}
+
+/** The middle of each marker of a kind, as the browser draws it. */
+const markersOnPage = (page: Page, kind: PillKind) =>
+  page.getByTestId(`markers-${kind}`).evaluateAll((paths: SVGPathElement[]) =>
+    paths.flatMap((path) => {
+      const probe = path.cloneNode() as SVGPathElement;
+      path.after(probe);
+      const middles = (path.getAttribute('d') ?? '').split(/(?=M)/).map((shape) => {
+        probe.setAttribute('d', shape);
+        const { x, y, width, height } = probe.getBoundingClientRect();
+        return { x: x + width / 2, y: y + height / 2 };
+      });
+      probe.remove();
+      return middles;
+    }),
+  );
+
+/** Each of these pills has a marker of its kind on it, and there are no others. */
+export async function expectMarkersOn(page: Page, pills: (Point & { kind: PillKind })[]) {
+  await expect(async () => {
+    const { at } = await photoOnPage(page);
+    for (const kind of PILL_KINDS) {
+      const markers = await markersOnPage(page, kind);
+      const places = pills.filter((pill) => pill.kind === kind).map(at);
+      expect(markers.length).toBe(places.length);
+      expect(places.filter(({ x, y }) => !markers.some((on) => Math.hypot(on.x - x, on.y - y) < 4))).toEqual(
+        [],
+      );
+    }
+  }).toPass({ timeout: 30_000 });
+}
+
+/** The check's tray as a phone stores it: large, on its side, with an EXIF turn. `pills` are at 1,600 px. */
+export async function sidewaysPhoto() {
+  const { jpeg, pills } = await trayPhoto({ seed: 7, ...checkTray, width: 1200, height: 1600 });
+  const turned = await sharp(jpeg).rotate(-90).toBuffer();
+  return {
+    sideways: await sharp(turned).resize(2400).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+    pills,
+  };
 }
