@@ -18,7 +18,7 @@ export const asAdmin = (heading: string, advisor?: { email: string }, id?: strin
 export const assign = (advisor: TestMember, id: string) =>
   asAdmin('Assign or change an advisor', advisor, id);
 
-export const newAdvisor = (name = 'Kim Sunhee') => newMember({ name, role: 'advisor' });
+export const newAdvisor = (name = 'Test advisor') => newMember({ name, role: 'advisor' });
 
 /** Asks as the member's other device would, and returns the consultation's id. */
 export async function ask(member: TestMember, question: Partial<Question> = {}) {
@@ -41,7 +41,7 @@ export const say = (sender: TestMember, id: string, body: string) =>
 
 /** A new member's question, assigned to a new advisor. They take turns to write "Message 1", "Message 2"… */
 export async function assignedThread(messages = 0) {
-  const [member, advisor] = await Promise.all([newMember({ name: 'Park Jiho' }), newAdvisor()]);
+  const [member, advisor] = await Promise.all([newMember(), newAdvisor()]);
   const id = await ask(member);
   await assign(advisor, id);
   await sql(

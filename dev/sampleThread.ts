@@ -16,7 +16,7 @@ export const sampleThread = (change?: Partial<Thread>): Thread => ({
   id: 'thread',
   user_id: 'member',
   advisor_id: 'advisor',
-  other_name: 'Kim',
+  other_name: 'Test advisor',
   region: 'Mapo',
   site_type: 'street',
   budget: 0,

@@ -47,10 +47,10 @@ test('check 10: a question is assigned and answered, and the reply arrives witho
   await write(advisorPage, 'It depends on the clinics.');
 
   await expect(messages(page)).toHaveText(['It depends on the clinics.']);
-  await expect(transcript(page)).toContainText(/Today\s*Kim Sunhee.+\d\d:\d\d/s);
+  await expect(transcript(page)).toContainText(/Today\s*Test advisor.+\d\d:\d\d/s);
   await expect(status(page, 'Answered')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(cards(page)).toHaveText([/Answered.*It depends on the clinics.*Kim Sunhee/]);
+  await expect(cards(page)).toHaveText([/Answered.*It depends on the clinics.*Test advisor/]);
 });
 
 test('check 11: a closed thread has a disabled field, and unsent text stays for copying', async ({
@@ -217,7 +217,7 @@ test('a granted role shows by itself, with the longest wait on top and a filter'
   await say(member, answered, 'Go ahead.');
 
   await expect(button(page, 'New consultation')).toBeHidden({ timeout: 30_000 });
-  await expect(cards(page)).toHaveText([/Suwon.*Park Jiho · waiting/, /Daejeon/, /Busan.*You: Go ahead/]);
+  await expect(cards(page)).toHaveText([/Suwon.*Test member · waiting/, /Daejeon/, /Busan.*You: Go ahead/]);
   await choice(page, 'Answered').click();
   await expect(cards(page)).toHaveText([/Busan/]);
   await choice(page, 'Closed').click();

@@ -10,7 +10,7 @@ import { tour } from './tour';
 
 const samples = {
   en: {
-    advisor: 'Kim Sunhee',
+    advisor: 'Test advisor',
     site: 'Mapo clinic building',
     regions: ['Mapo, Seoul', 'Suwon', 'Daejeon'],
     question: 'Two clinics upstairs, and the owner asks 150 million in key money. Is that too much?',
@@ -22,7 +22,7 @@ const samples = {
     reply: 'Three years. I will ask to see the contract.',
   },
   ko: {
-    advisor: '김선희',
+    advisor: '테스트 약사',
     site: '마포 메디컬 빌딩',
     regions: ['서울 마포구', '수원 영통구', '대전 서구'],
     question: '위층에 의원이 두 곳 있고 권리금은 1억 5천만 원을 부릅니다. 너무 비싼 걸까요?',

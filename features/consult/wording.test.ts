@@ -21,12 +21,20 @@ test.each([
 });
 
 test.each([
-  ['member', { last_at: '2027-01-07T12:03' }, 'Kim · just now'],
-  ['member', { last_at: '2027-01-07T11:50' }, 'Kim · 10 min ago'],
-  ['member', { last_at: '2027-01-07T10:30' }, 'Kim · 1 hour ago'],
+  ['member', { last_at: '2027-01-07T12:03' }, 'Test advisor · just now'],
+  ['member', { last_at: '2027-01-07T11:50' }, 'Test advisor · 10 min ago'],
+  ['member', { last_at: '2027-01-07T10:30' }, 'Test advisor · 1 hour ago'],
   ['member', { last_at: '2027-01-06T20:00', status: 'open' }, 'Waiting for an advisor · yesterday'],
-  ['member', { closed_at: '2026-12-12T09:00', status: 'closed' }, 'Kim · Closed on 12 December 2026'],
-  ['advisor', { waiting_since: '2027-01-05T09:00', last_at: '2027-01-07T11:50' }, 'Kim · waiting 2 days'],
+  [
+    'member',
+    { closed_at: '2026-12-12T09:00', status: 'closed' },
+    'Test advisor · Closed on 12 December 2026',
+  ],
+  [
+    'advisor',
+    { waiting_since: '2027-01-05T09:00', last_at: '2027-01-07T11:50' },
+    'Test advisor · waiting 2 days',
+  ],
 ] as const)('the %s reads %o as "%s"', (userId, change, text) => {
   expect(standingText(english, sampleThread(change), userId, now)).toBe(text);
 });
@@ -35,5 +43,5 @@ test('a former advisor’s words do not take the present one’s name', () => {
   const names = ['member', 'advisor', 'former'].map((sender) =>
     senderName(english.t, sampleThread(), sender, 'member'),
   );
-  expect(names).toEqual(['You', 'Kim', 'Previous advisor']);
+  expect(names).toEqual(['You', 'Test advisor', 'Previous advisor']);
 });

@@ -17,10 +17,15 @@ export function queueMessage(device: Device, message: Pick<Outgoing, 'id' | 'con
 /** Sends what waits, one at a time. A failure holds up the rest of its own thread only. */
 export async function sendWaiting(client: SupabaseClient, device: Device) {
   const heldUp = new Set<string>();
+  // After a sign-out the outbox takes no more writes, so a message's state cannot be what ends the loop.
+  const tried = new Set<string>();
   for (;;) {
-    const next = queue(device).find((message) => isWaiting(message) && !heldUp.has(message.consultation_id));
+    const next = queue(device).find(
+      (message) => isWaiting(message) && !tried.has(message.id) && !heldUp.has(message.consultation_id),
+    );
     if (!next) return;
     const { id, consultation_id, body } = next;
+    tried.add(id);
     const state = await insertMessage(client, { id, consultation_id, body, sender_id: device.userId }).catch(
       () => 'delayed' as const,
     );

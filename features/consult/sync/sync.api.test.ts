@@ -16,10 +16,12 @@ import { closeThread, loadOlder, refreshThread } from './threads';
 /** A user's app with one thread in view. Starting another on the same `disk` is a restart. */
 async function startApp(user: TestMember, id: string, { disk = memoryDisk(), connection = fetch } = {}) {
   const client = localClient({ fetch: connection, accessToken: user.session.access_token });
-  const device = openDevice(await openDeviceRecords(disk, user.id), user.id);
+  const records = await openDeviceRecords(disk, user.id);
+  const device = openDevice(records, user.id);
   const thread = () => device.threads.getState()[id];
   return {
     client,
+    records,
     device,
     thread,
     bodies: () => thread()?.messages.map(({ body }) => body),
@@ -143,6 +145,15 @@ test('a message waits, and is not given up, while there is no session', async ()
   expect(app.queue()).toEqual([['Hello', 'delayed']]);
 });
 
+test('a send that outlives a sign-out ends, and posts nothing under the next account', async () => {
+  const { member, advisor, id } = await assignedThread();
+  const app = await startApp(member, id);
+  await app.write('Hello');
+  await app.records.close({ keepUnsent: false });
+  await sendWaiting(advisor.client, app.device);
+  expect(await fetchThread(member.client, id)).toMatchObject({ messages: [] });
+});
+
 test('a full disk stops neither sending nor receiving', async () => {
   const { member, id } = await assignedThread(1);
   const app = await startApp(member, id, {
@@ -211,7 +222,7 @@ test.each(['reassigned', 'deleted with its member'])(
     await app.send();
     expect(await app.list()).toEqual([]);
     expect(app.thread()).toBeNull();
-    expect([...stored.values()].join()).not.toMatch(new RegExp(`${member.id}|Park|Mapo|Message`));
+    expect([...stored.values()].join()).not.toMatch(new RegExp(`${member.id}|Test member|Mapo|Message`));
     expect(app.queue()).toEqual([['My own words', 'gone']]);
   },
 );
@@ -228,7 +239,7 @@ test.each(['open', 'closed'])(
 
     expect(await app.list()).toMatchObject([{ status, unread: 0, last_text: 'Message 2' }]);
     expect(app.bodies()).toEqual(['Message 2']);
-    expect([...stored.values()].join()).not.toMatch(new RegExp(`${advisor.id}|Kim`));
+    expect([...stored.values()].join()).not.toMatch(new RegExp(`${advisor.id}|Test advisor`));
   },
 );
 
