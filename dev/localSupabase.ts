@@ -1,6 +1,5 @@
 import { spawnSync } from 'node:child_process';
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import which from 'which';
 import { z } from 'zod';
 import { startPorts } from './ports';
 

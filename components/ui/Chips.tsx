@@ -1,6 +1,7 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themedStyles } from '@/styles/theme';
-import { radius, space } from '@/styles/tokens';
+import { radius, size, space } from '@/styles/tokens';
 import type { ChoiceProps } from './Segmented';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -15,6 +16,13 @@ export function Chips<Value extends string>({
   wrap,
 }: ChoiceProps<Value> & { wrap?: boolean }) {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const starts = useRef(new Map<Value | undefined, number>());
+  // Brings the chosen chip into view, with the end of the one before it.
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, (starts.current.get(value) ?? 0) - 2 * size.control) });
+  }, [value]);
+
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={wrap} style={wrap ? styles.wrapped : styles.inset}>
       {options.map((option) => {
@@ -24,6 +32,7 @@ export function Chips<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={chosen}
+            onLayout={({ nativeEvent }) => starts.current.set(option.value, nativeEvent.layout.x)}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.chip, chosen && styles.chosen]}>

@@ -1,6 +1,6 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
 import { z, type ZodObject } from 'zod';
-import { nilId, request, requestAll, RequestError } from '@/lib/request';
+import { hasCode, nilId, request, requestAll } from '@/lib/request';
 import { messageSchema, newsSchema, summarySchema, threadSchema } from './rules/consultation';
 import type { Refusal } from './rules/outgoing';
 import type { Question } from './rules/question';
@@ -12,9 +12,6 @@ const columns = (schema: ZodObject): string =>
   Object.keys(schema.shape)
     .map((name) => (name === 'messages' ? `messages(${columns(messageSchema)})` : name))
     .join();
-
-const hasCode = (error: unknown, code: string): error is RequestError =>
-  error instanceof RequestError && error.code === code;
 
 /** Whether this attempt made the row. The device makes its id, so a duplicate means that an earlier one did. */
 async function insertOnce(client: SupabaseClient, table: string, row: { id: string }) {

@@ -1,17 +1,7 @@
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
 import { stored, useCollection } from '@/hooks/useCollection';
-import { figureNames } from '../rules/figures';
+import { draftCollection, fieldNames } from '../rules/draft';
 import type { ScenarioForm } from './useScenarioForm';
-
-const fieldNames = ['name', ...figureNames] as const;
-
-/** The text of the fields that were changed and not saved. */
-export const draftCollection = {
-  name: 'scenarioDrafts',
-  schema: z.array(z.tuple([z.enum(fieldNames), z.string()])),
-  isUnsent: () => true,
-};
 
 /** Keeps what was typed through what the app cannot ask about: a restart, or a browser's Back. */
 export function useDraft(key: string, form: ScenarioForm) {

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { stored, useCollection } from '@/hooks/useCollection';
-import { draftCollection } from '../editor/useDraft';
+import { draftCollection } from '../rules/draft';
 import { scenarioCollection, type Scenario } from '../rules/scenario';
 import { deleteScenario } from '../sync';
 import { useDuplicate } from '../useDuplicate';
