@@ -1,14 +1,15 @@
-import type { Page } from '@playwright/test';
 import { doubleCounter, fixedReply } from '@/dev/countDouble';
 import { codeFor } from '@/dev/mail';
 import { newMember } from '@/dev/members';
 import { cheapest, type Point } from '@/features/count/rules/layout';
 import {
+  bareSpot,
   capture,
   checkTray,
   countTray,
   expectMarkersOn,
   expectTotals,
+  nextTray,
   photoFrame,
   photoOnPage,
   putUnderCamera,
@@ -23,16 +24,8 @@ import { button, choice, field, openTab, screen, sheet } from './locators';
 
 withCamera();
 
-/** The tray's chute, where no pill lies. */
-const bareSpot = { x: 130, y: 700 };
-
 const nearest = <Pill extends Point>(pills: Pill[], x: number, y: number) =>
   cheapest(pills, (pill) => Math.hypot(pill.x - x, pill.y - y)) ?? pills[0];
-
-async function nextTray(page: Page, whole: number) {
-  const { pills } = await trayOf(checkTray);
-  await doubleCounter(page, fixedReply(pills.filter(({ kind }) => kind === 'whole').slice(0, whole)));
-}
 
 test.describe('the result', () => {
   test('check 7: 20 tablets and 2 halves are whole 20, half 2 and 21 tablet units', async ({

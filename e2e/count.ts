@@ -165,3 +165,12 @@ export async function sidewaysPhoto() {
     pills,
   };
 }
+
+/** The tray's chute, where no pill lies. */
+export const bareSpot = { x: 130, y: 700 };
+
+/** Has the double find this many whole tablets in the next photo. */
+export async function nextTray(page: Page, whole: number) {
+  const { pills } = await trayOf(checkTray);
+  await doubleCounter(page, fixedReply(pills.filter(({ kind }) => kind === 'whole').slice(0, whole)));
+}

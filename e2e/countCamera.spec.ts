@@ -1,13 +1,14 @@
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { doubleCounter, fixedReply } from '@/dev/countDouble';
 import {
+  bareSpot,
   capture,
   checkTray,
   choosePhoto,
   countTray,
   expectMarkersOn,
   expectTotals,
+  nextTray,
   photoFrame,
   putUnderCamera,
   sidewaysPhoto,
@@ -20,14 +21,6 @@ import { expect, test } from './fixtures';
 import { button, choice, openTab, sheet } from './locators';
 
 withCamera();
-
-/** The tray's chute, where no pill lies. */
-const bareSpot = { x: 130, y: 700 };
-
-async function nextTray(page: Page, whole: number) {
-  const { pills } = await trayOf(checkTray);
-  await doubleCounter(page, fixedReply(pills.filter(({ kind }) => kind === 'whole').slice(0, whole)));
-}
 
 test.describe('the photo', () => {
   test('a large EXIF-rotated photo goes out upright at 1,600 px, and the markers lie on its pills', async ({
