@@ -13,6 +13,8 @@ import { toSharp } from './toSharp';
 
 const { side, maxPills, fields } = record;
 const REAL_SHARE = 0.06;
+/** A pill with more of it covered cannot be seen, and asking for it would teach guessing. */
+const HIDDEN = 0.85;
 
 /** Mostly the size that the counter rescales pills to, and otherwise any size that its first look may meet. */
 function anyPillPixels(random: Random): number {
@@ -27,7 +29,7 @@ function anyBrief(random: Random, pillPixels: number): SceneBrief {
   const filled = random.chance(0.55) ? random.range(0.25, 0.95) : random.scale(0.008, 0.3);
   return {
     frame: { width: side, height: side, pillPixels },
-    contents: random.weighted({ tablets: 36, halves: 25, capsules: 24, mixed: 15 }),
+    contents: random.weighted({ tablets: 33, halves: 25, capsules: 29, mixed: 13 }),
     count: random.chance(0.05) ? 0 : Math.min(maxPills, Math.ceil(room * filled)),
     whole: random.chance(pillPixels < 20 ? 0.6 : 0.12),
   };
@@ -36,21 +38,23 @@ function anyBrief(random: Random, pillPixels: number): SceneBrief {
 /** What is unknown about a pill, and every row past the last pill, is zero. */
 function labelTable(pills: (Box | PillLabel)[]): Uint8Array {
   const table = new Float32Array(maxPills * fields.length);
-  pills.forEach((pill, row) => {
-    const { x, y, w, h } = pill;
-    const inscribed = (0.4 * Math.min(w, h)) ** 2;
-    const [xx, xy, yy] = 'kind' in pill ? pill.ellipse : [inscribed, 0, inscribed];
-    const known = 'kind' in pill && {
-      size: pill.size,
-      covered: pill.covered,
-      kind: PILL_KINDS.indexOf(pill.kind),
-    };
-    const values: Record<string, number> = { x, y, w, h, xx, xy, yy, ...known };
-    table.set(
-      fields.map((field) => values[field] ?? 0),
-      row * fields.length,
-    );
-  });
+  pills
+    .filter((pill) => !('covered' in pill && pill.covered > HIDDEN))
+    .forEach((pill, row) => {
+      const { x, y, w, h } = pill;
+      const inscribed = (0.4 * Math.min(w, h)) ** 2;
+      const [xx, xy, yy] = 'kind' in pill ? pill.ellipse : [inscribed, 0, inscribed];
+      const known = 'kind' in pill && {
+        size: pill.size,
+        covered: pill.covered,
+        kind: PILL_KINDS.indexOf(pill.kind),
+      };
+      const values: Record<string, number> = { x, y, w, h, xx, xy, yy, ...known };
+      table.set(
+        fields.map((field) => values[field] ?? 0),
+        row * fields.length,
+      );
+    });
   return new Uint8Array(table.buffer);
 }
 

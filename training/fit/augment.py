@@ -57,8 +57,8 @@ def crop(pictures: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
     return crops, torch.stack([pill[field] for field in FIELDS], -1)
 
 
-def refocus(crops: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
-    """Defocuses, shakes or sharpens half of the batch. Also gives each crop's blur, in pixels."""
+def refocus(crops: Tensor, labels: Tensor) -> Tensor:
+    """Defocuses, shakes or sharpens half of the batch."""
     chosen, rest = crops.chunk(2)
     # Small pills would vanish under the blur that large ones can take.
     smallness = (columns(labels[: len(chosen)])["w"].amax(1) / UNIT_PIXELS).clamp(0.2, 1).view(-1, 1, 1, 1)
@@ -74,8 +74,7 @@ def refocus(crops: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
     response = torch.exp(falloff * defocus**2) * phase.sin() / phase
     response = response * (1 + sharpening * (1 - torch.exp(falloff * uniform(chosen, 0.7, 3) ** 2)))
     filtered = torch.fft.irfft2(torch.fft.rfft2(chosen) * response)
-    blur = torch.sqrt(defocus**2 + shake**2 / 12).flatten()
-    return torch.cat((filtered, rest)), functional.pad(blur, (0, len(rest)))
+    return torch.cat((filtered, rest))
 
 
 def recolour(crops: Tensor) -> Tensor:

@@ -5,7 +5,7 @@ from torch import Tensor
 from torch.nn import functional
 
 from network import OUTPUTS, STRIDE, UNIT_PIXELS
-from pool import columns
+from pool import MAX_PILLS, columns
 
 # The width of a pill's peak, as a share of its half axes.
 PEAK_WIDTH = 0.3
@@ -24,13 +24,18 @@ def nearest_pills(labels: Tensor, cells: int) -> Tensor:
     x, y = (index % cells + 0.5) * STRIDE, (index // cells + 0.5) * STRIDE
     # Each field is made contiguous, since every cell reads all of it.
     pill = {name: column.contiguous()[:, None] for name, column in columns(labels).items()}
-    nearest = squared_reach(pill, pill["x"] - x[:, None], pill["y"] - y[:, None]).argmin(-1)
+    reach = squared_reach(pill, pill["x"] - x[:, None], pill["y"] - y[:, None])
+    # The row rides in the low digits, since a plain minimum is vectorised on a CPU and `argmin` is not.
+    keys = (reach.clamp(0, 40) * 1000).floor() * MAX_PILLS + torch.arange(
+        MAX_PILLS, device=labels.device
+    ).float()
+    nearest = keys.amin(-1).long() % MAX_PILLS
     owners = labels.gather(1, nearest[..., None].expand(-1, -1, labels.shape[-1]))
     return torch.cat((owners[..., :2] - torch.stack((x, y), -1), owners[..., 2:]), -1)
 
 
-def losses(output: Tensor, owners: Tensor, blur: Tensor) -> Tensor:
-    """The errors of the heat map, the geometry, the kinds, and the signs of a poor photo."""
+def losses(output: Tensor, owners: Tensor) -> Tensor:
+    """The errors of the heat map, the geometry, the kinds, and how much of a pill is hidden."""
     said = {name: output[:, index].flatten(1) for index, name in enumerate(OUTPUTS)}
     pill = columns(owners)
     dx, dy = pill["x"], pill["y"]
@@ -65,11 +70,10 @@ def losses(output: Tensor, owners: Tensor, blur: Tensor) -> Tensor:
     form_error = (uncut - torch.where(pill["kind"] == 2, capsule, whole)) * rendered * (pill["kind"] != 1)
     legible = ~rendered | (pill["size"] > 15)
 
-    condition = (said["covered"] - pill["covered"]).abs() + 0.3 * (said["blur"] - blur[:, None]).abs()
     parts = (
         4 * heat_error,
         0.25 * geometry * near * rendered,
         (2.5 * cut_error + 0.15 * form_error) * near * legible,
-        0.3 * condition * near * rendered,
+        0.3 * (said["covered"] - pill["covered"]).abs() * near * rendered,
     )
     return torch.stack([part.mean() for part in parts]) * 100

@@ -33,7 +33,7 @@ def arguments() -> argparse.Namespace:
     parser.add_argument("--photos", help="a folder of labelled real photos to mix in")
     parser.add_argument("--fresh", action="store_true", help="start from noise, not the committed weights")
     parser.add_argument("--rate", type=float, default=0.005)
-    parser.add_argument("--batch", type=int, default=128 if ON_GPU else 16)
+    parser.add_argument("--batch", type=int, default=128 if ON_GPU else 24)
     parser.add_argument(
         "--pool", type=int, default=120_000 if ON_GPU else 10_000, help="scenes kept, 0.3 MB each"
     )
@@ -60,22 +60,21 @@ def training_step(
     network: Network, optimiser: Optimiser, pool: Pool, batch: int, errors: Tensor
 ) -> Callable[[], None]:
     """Each call trains on one batch and moves `errors` towards that batch's."""
-    fused_crop = torch.compile(crop)
-
-    @torch.compile
-    def prepare(crops: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
-        return recolour(crops), nearest_pills(labels, CROP // STRIDE)
+    # On a CPU, compiling speeds up only the search for the nearest pills.
+    fused_nearest_pills = torch.compile(nearest_pills)
+    fused_crop = torch.compile(crop, disable=not ON_GPU)
+    fused_recolour = torch.compile(recolour, disable=not ON_GPU)
 
     @torch.compile(disable=not ON_GPU)
-    def judge(levels: Tensor, owners: Tensor, blur: Tensor) -> Tensor:
+    def judge(levels: Tensor, owners: Tensor) -> Tensor:
         with torch.autocast("cuda", torch.bfloat16, enabled=ON_GPU):
             output = network(levels)
-        return losses(output, owners, blur)
+        return losses(output, owners)
 
     def step() -> None:
         crops, labels = fused_crop(*pool.sample(batch))
-        crops, blur = refocus(crops, labels)
-        parts = judge(*prepare(crops, labels), blur)
+        crops = refocus(crops, labels)
+        parts = judge(fused_recolour(crops), fused_nearest_pills(labels, CROP // STRIDE))
         parts.sum().backward()
         optimiser.step()
         errors.lerp_(parts.detach(), 0.03)

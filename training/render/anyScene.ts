@@ -45,8 +45,9 @@ function anyPieces(random: Random, { contents, count }: SceneBrief): Piece[] {
   return times(count, () => (random.chance(halves) ? only.half(random) : only.whole(random)));
 }
 
-function anyPouring(random: Random): Pouring {
-  const riding = random.chance(0.25) ? random.scale(0.02, 0.3) : 0;
+function anyPouring(random: Random, whole: boolean): Pouring {
+  // Deep heaps hide pills. The network must learn to tell them, but a whole photo has to be countable.
+  const riding = random.chance(0.25) ? random.scale(0.04, whole ? 0.15 : 0.7) : 0;
   switch (random.weighted({ scattered: 22, clumped: 36, packed: 34, rows: 8 })) {
     case 'scattered':
       return { touching: random.range(0, 0.4), settling: 1, aligned: 0.2, riding, heaps: 1 };
@@ -95,7 +96,11 @@ function areaInView(random: Random, camera: Camera, whole: boolean, tray?: Tray)
   return {
     anyPoint: () => {
       const [x, y] = camera.groundAt(random.range(0, width), random.range(0, height));
-      return { x, y };
+      if (!tray || tray.beyond(x, y) < 0 || random.chance(0.7)) return { x, y };
+      // Pills gather along walls, where their reflections are.
+      const [outX, outY] = tray.outward(x, y);
+      const back = tray.beyond(x, y) + random.range(0.5, 1.5);
+      return { x: x - outX * back, y: y - outY * back };
     },
     contains: (x, y) => {
       if (tray && tray.beyond(x, y) > 0.1) return false;
@@ -114,7 +119,7 @@ export function anyScene(random: Random, brief: SceneBrief): Scene {
   // White on white and its like: only shading tells the pills from the ground.
   const alike = random.chance(0.2) && pillColour[1] > 0.35;
   const floorColour = alike
-    ? scaled(blend(pillColour, offWhite(random), random.range(0, 0.3)), random.range(0.78, 1.05))
+    ? scaled(blend(pillColour, offWhite(random), random.range(0, 0.3)), random.range(0.85, 1.06))
     : undefined;
 
   const hasTray = random.chance(0.5);
@@ -141,9 +146,9 @@ export function anyScene(random: Random, brief: SceneBrief): Scene {
     polish: random.chance(tray?.design.mirror ? 0.3 : 0.06) ? random.range(0.1, 0.5) : 0,
     bodies: [
       ...[...crumbs, ...clutter].map((spot) => ({ ...bodyAt(spot), layer: -1 })),
-      ...pour(random, pieces, area, anyPouring(random), clutter),
+      ...pour(random, pieces, area, anyPouring(random, whole), clutter),
     ],
-    lighting: anyLighting(random),
+    lighting: anyLighting(random, random.chance(alike ? 0.55 : 0.1)),
     exposure: anyExposure(random, frame),
   };
 }

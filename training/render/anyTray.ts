@@ -43,9 +43,11 @@ export function anyTray(
   const colour = floorColour ?? groundColour(random);
   const mirror = (strength: number) => ({
     strength,
-    squeeze: random.scale(0.35, 3),
+    pillGain: random.scale(0.2, 0.7),
+    floorGain: random.scale(0.1, 0.7),
+    squeeze: random.scale(0.35, 2.5),
     ripple: random.range(0, 0.9),
-    blur: random.scale(0.025, 0.25),
+    blur: random.scale(0.02, 0.2),
   });
   const plastic: TrayDesign = {
     ...placing,
@@ -59,17 +61,17 @@ export function anyTray(
     chute: random.chance(0.3) ? random.range(1.5, 3.5) : 0,
     mirror: random.chance(0.3) ? mirror(random.range(0.1, 0.3)) : undefined,
   };
-  switch (random.weighted({ plastic: 35, steel: 38, clear: floorColour ? 0 : 12, sheet: 15 })) {
+  switch (random.weighted({ plastic: 32, steel: 45, clear: floorColour ? 0 : 12, sheet: 15 })) {
     case 'plastic':
       return new Tray(plastic);
     case 'steel':
       return new Tray({
         ...plastic,
         floor: floorColour || random.chance(0.5) ? plastic.floor : steel(random),
-        wall: random.range(1, 5),
+        wall: random.scale(0.9, 5),
         colour: steelColour(random),
         shine: random.range(0.15, 0.9),
-        mirror: mirror(random.range(0.3, 0.85)),
+        mirror: mirror(random.range(0.45, 1)),
       });
     case 'clear': {
       const haze = random.range(0.02, 0.25);

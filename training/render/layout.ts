@@ -35,8 +35,8 @@ export interface Pouring {
 const TRIES = 600;
 /** Footprints a hair smaller than the pills let touching pills pass the overlap test. */
 const SNUG = 0.985;
-/** A rider may cover others as far as this leaves their middles in view. */
-const RIDING = 0.55;
+/** A rider may cover others as far as this leaves a good part of them in view. */
+const RIDING = 0.47;
 
 /** Pours pieces into an area, around obstacles. Pieces that find no room are left out. */
 export function pour(

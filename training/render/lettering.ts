@@ -56,3 +56,16 @@ export function code(random: Random, halfWidth: number, halfHeight: number): Fie
       ? ink(((x / halfWidth + 1) * columns) / 2, ((y / halfHeight + 1) * rows) / 2)
       : 0;
 }
+
+/** Ink cover of a maker's emblem about the origin: a filled polygon with a glyph cut out of it. */
+export function logo(random: Random, radius: number): Field {
+  const sides = random.pick([3, 4, 5, 6, 12]);
+  const turn = random.angle();
+  const edges = times(sides, (side) => turn + (2 * Math.PI * side) / sides).map((angle) => [
+    Math.cos(angle),
+    Math.sin(angle),
+  ]);
+  const inner = radius * Math.cos(Math.PI / sides);
+  const cutOut = code(random, inner * 0.8, inner * 0.8);
+  return (x, y) => (edges.every((edge) => x * edge[0] + y * edge[1] < inner) ? 1 - 0.6 * cutOut(x, y) : 0);
+}

@@ -28,7 +28,8 @@ export const lamp = (bearing: number, slant: number, share: number, spread: numb
   spread,
 });
 
-export function anyLighting(random: Random): Lighting {
+/** `flat` light leaves only the faintest shadows. */
+export function anyLighting(random: Random, flat: boolean): Lighting {
   const strengths = times(random.pick([1, 1, 2, 2, 3]), () => random.range(0.3, 1));
   const total = strengths.reduce((sum, strength) => sum + strength);
   return {
@@ -40,9 +41,9 @@ export function anyLighting(random: Random): Lighting {
         random.scale(0.06, 0.6),
       ),
     ),
-    ambient: random.range(0.15, 0.85),
-    wrap: random.scale(0.08, 1.5),
-    contact: random.range(0.1, 0.85),
+    ambient: flat ? random.range(0.65, 0.9) : random.range(0.15, 0.85),
+    wrap: random.scale(flat ? 0.3 : 0.08, 1.5),
+    contact: random.range(0.08, flat ? 0.35 : 0.85),
     pillShade: random.range(0.15, 1),
   };
 }

@@ -1,7 +1,7 @@
 import type { Coat } from './body';
 import { blend, hsv, nearBlack, offWhite, type Colour } from './colour';
 import { clamp, scaled, smoothstep } from './maths';
-import { code } from './lettering';
+import { code, logo } from './lettering';
 import { noise, type Field } from './noise';
 import type { Outline } from './outline';
 import type { PillShape } from './pillForm';
@@ -70,22 +70,23 @@ function tabletCoat(random: Random, outline: Outline, base: Colour): Coat {
 }
 
 function capsuleCoat(random: Random, { halfLength, halfWidth }: Outline, base: Colour): Coat {
-  const twoTone = random.chance(0.6);
+  const twoTone = random.chance(0.5);
   const pellets = random.chance(0.16) ? random.range(0.4, 1) : 0;
   const cap = flecked(random, base, twoTone ? 0 : pellets);
   const body = flecked(random, twoTone ? pillColour(random) : base, pellets);
-  const band = random.chance(0.3) ? halfLength * random.scale(0.03, 0.28) : 0;
+  const band = random.chance(0.45) ? halfLength * random.scale(0.02, random.pick([0.08, 0.28])) : 0;
   const bandAt = random.chance(0.7) ? 0 : halfLength * random.range(0.2, 0.5);
   const bandColour = random.chance(0.5) ? inkFor(random, base) : pillColour(random);
   const letters = code(random, halfLength * random.range(0.15, 0.32), halfWidth * random.range(0.45, 0.9));
-  const cover = random.chance(0.6) ? random.range(0.6, 1) : 0;
+  const mark = random.chance(0.4) ? logo(random, halfWidth * random.range(0.45, 0.85)) : letters;
+  const cover = random.chance(0.7) ? random.range(0.75, 1) : 0;
   const ink = inkFor(random, base);
   return {
     colourAt: (point) => {
       const along = Math.abs(point[0]);
       if (Math.abs(along - bandAt) < band) return bandColour;
       const colour = point[0] < 0.03 ? cap(point) : body(point);
-      return point[2] > 0 ? blend(colour, ink, cover * letters(along - 0.45 * halfLength, point[1])) : colour;
+      return point[2] > 0 ? blend(colour, ink, cover * mark(along - 0.45 * halfLength, point[1])) : colour;
     },
     gloss: random.scale(0.1, 1.3),
   };

@@ -41,7 +41,7 @@ export function render(scene: Scene): Picture {
   for (const owner of canvas.owners) if (owner >= 0) visible[owner]++;
 
   const light = withShadows(canvas, scene);
-  if (tray) addWallReflections(light, camera, tray);
+  if (tray) addWallReflections(light, canvas.covers, camera, tray);
   return {
     width,
     height,

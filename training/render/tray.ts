@@ -22,7 +22,15 @@ export interface TrayDesign {
   /** The width of the channel along one side that counted pills are swept into, or 0. */
   chute: number;
   /** How the wall mirrors what lies near it. */
-  mirror?: { strength: number; squeeze: number; ripple: number; blur: number };
+  mirror?: {
+    strength: number;
+    /** How bright pills are in it, and how bright the floor between them. */
+    pillGain: number;
+    floorGain: number;
+    squeeze: number;
+    ripple: number;
+    blur: number;
+  };
 }
 
 /** A tray, dish, box or sheet on a desk. It is painted flat on the ground, its walls shaded to look raised. */

@@ -1,19 +1,22 @@
 import type { Camera } from './camera';
 import { paint, type Colours } from './canvas';
-import { smoothstep, times } from './maths';
+import { mix, smoothstep, times } from './maths';
 import { noise } from './noise';
 import { Plane } from './plane';
 import type { Tray } from './tray';
 
 /** Mirrors the floor in a shiny tray's walls: dimmed, stretched and rippled copies of pills that must not count. */
-export function addWallReflections(light: Colours, camera: Camera, tray: Tray): void {
+export function addWallReflections(light: Colours, covers: Float32Array, camera: Camera, tray: Tray): void {
   const { mirror, wall } = tray.design;
   if (!mirror) return;
   const { width, height, pillPixels } = camera.frame;
   const [red, green, blue] = times(3, (channel) =>
-    Plane.from(width, height, (x, y) => 0.75 * light[(y * width + x) * 3 + channel]).blurred(
-      mirror.blur * pillPixels,
-    ),
+    Plane.from(
+      width,
+      height,
+      (x, y) =>
+        mix(mirror.floorGain, mirror.pillGain, covers[y * width + x]) * light[(y * width + x) * 3 + channel],
+    ).blurred(mirror.blur * pillPixels),
   );
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {

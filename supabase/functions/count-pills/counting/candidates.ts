@@ -14,19 +14,28 @@ export interface Candidate extends Box {
   kinds: Record<PillKind, number>;
   /** The share of it that other pills hide. */
   covered: number;
-  /** The width of the photo's blur here. */
-  blur: number;
+}
+
+interface Peak {
+  column: number;
+  row: number;
+  candidate: Candidate;
 }
 
 const WEAKEST = 0.1;
 const WEAKEST_HEAT = Math.log(WEAKEST / (1 - WEAKEST));
 /** Centres closer than this share of a pill's size are one pill. Two thin tablets on edge are just further apart. */
-const SAME_PILL = 0.27;
+const SAME_PILL = 0.22;
+/** Between two pills the score falls by at least this share. */
+const CLEAR_DIP = 0.45;
 
 export const isCounted = ({ score }: Candidate) => score >= COUNT_LIMITS.minScore;
 
-export const isSamePill = (a: Candidate, b: Candidate) =>
-  (a.x - b.x) ** 2 + (a.y - b.y) ** 2 < (SAME_PILL * Math.max(a.size, b.size)) ** 2;
+export const sizesApart = (a: Candidate, b: Candidate) =>
+  Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2) / Math.max(a.size, b.size);
+
+const scoreAt = (cells: Cells, column: number, row: number) =>
+  1 / (1 + Math.exp(-cells.read('heat', column, row)));
 
 function isPeak(cells: Cells, column: number, row: number): boolean {
   const heat = cells.read('heat', column, row);
@@ -52,26 +61,56 @@ function candidateAt(cells: Cells, column: number, row: number, view: View): Can
     y: view.y.from + (row + 0.5 + said('dy')) * weights.stride * pitchY,
     w: pixels('logW', pitchX),
     h: pixels('logH', pitchY),
-    score: 1 / (1 + Math.exp(-said('heat'))),
+    score: scoreAt(cells, column, row),
     size: pixels('logSize', pitch),
     kinds: { whole: whole / total, half: half / total, capsule: capsule / total },
     covered: said('covered'),
-    blur: said('blur') * pitch,
   };
 }
 
-/** Every peak of the network's heat map for one view, the strongest first. */
+/** The lowest score on the line between two peaks. */
+function valleyBetween(cells: Cells, from: Peak, to: Peak): number {
+  const [across, down] = [to.column - from.column, to.row - from.row];
+  const steps = Math.max(Math.abs(across), Math.abs(down));
+  let lowest = 1;
+  for (let step = 1; step < steps; step++) {
+    const [x, y] = [from.column + (across * step) / steps, from.row + (down * step) / steps];
+    // One of the two is whole, so the line passes between just two cells.
+    const share = (x % 1) + (y % 1);
+    const score =
+      scoreAt(cells, Math.floor(x), Math.floor(y)) * (1 - share) +
+      scoreAt(cells, Math.ceil(x), Math.ceil(y)) * share;
+    lowest = Math.min(lowest, score);
+  }
+  return lowest;
+}
+
+/** From 0 for a second peak on the same pill, as a long pill may have, to 1 for a peak that stands alone. */
+function distinctness(cells: Cells, peak: Peak, stronger: Peak): number {
+  const apart = sizesApart(peak.candidate, stronger.candidate);
+  if (apart < SAME_PILL) return 0;
+  if (apart > 1) return 1;
+  const dip = 1 - valleyBetween(cells, peak, stronger) / peak.candidate.score;
+  return Math.max(0, Math.min(1, dip / CLEAR_DIP));
+}
+
+/** One candidate for each hill of the network's heat map for a view, the strongest first. */
 export function candidatesIn(photo: Photo, view: View): Candidate[] {
   const cells = runNetwork(photo, view);
-  const peaks: Candidate[] = [];
+  const peaks: Peak[] = [];
   for (let row = 0; row < cells.rows; row++) {
     for (let column = 0; column < cells.columns; column++) {
-      if (isPeak(cells, column, row)) peaks.push(candidateAt(cells, column, row, view));
+      if (isPeak(cells, column, row))
+        peaks.push({ column, row, candidate: candidateAt(cells, column, row, view) });
     }
   }
-  const distinct: Candidate[] = [];
-  for (const peak of peaks.sort((a, b) => b.score - a.score)) {
-    if (!distinct.some((stronger) => isSamePill(stronger, peak))) distinct.push(peak);
+  const distinct: Peak[] = [];
+  for (const peak of peaks.sort((a, b) => b.candidate.score - a.candidate.score)) {
+    peak.candidate.score *= distinct.reduce(
+      (least, stronger) => Math.min(least, distinctness(cells, peak, stronger)),
+      1,
+    );
+    if (peak.candidate.score >= WEAKEST) distinct.push(peak);
   }
-  return distinct;
+  return distinct.map(({ candidate }) => candidate);
 }

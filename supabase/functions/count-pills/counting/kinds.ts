@@ -2,7 +2,7 @@ import { PILL_KINDS, type CountMode, type Detection, type PillKind } from '../co
 import type { Candidate } from './candidates.ts';
 
 /** An oblong tablet and a capsule can look alike, so contradicting the pharmacist on those takes more certainty. */
-const SURE: Record<PillKind, number> = { whole: 0.98, half: 0.8, capsule: 0.98 };
+const SURE: Record<PillKind, number> = { whole: 0.95, half: 0.8, capsule: 0.95 };
 
 export function kindOf({ kinds }: Candidate, mode: CountMode): Pick<Detection, 'kind' | 'seen_as'> {
   const kind = mode === 'capsule' ? 'capsule' : mode === 'half' && kinds.half > 0.5 ? 'half' : 'whole';

@@ -1,0 +1,123 @@
+import sharp, { type Sharp } from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { measures, totalsByKind } from '@/training/measures';
+import { count } from '@/training/nodeCounter';
+import { trayPhoto } from '@/training/trayPhoto';
+import type { Box, CountReply } from './contract.ts';
+
+const small = { width: 800, height: 600 };
+const tray = await trayPhoto({ seed: 7, whole: 20, half: 2, ...small });
+const countEdited = async (edit: (photo: Sharp) => Sharp) =>
+  count(await edit(sharp(tray.jpeg)).toBuffer(), 'half');
+
+function expectAMarkerOnEach(items: Box[], reply: CountReply) {
+  const all = [items.length, items.length];
+  expect(measures([{ truth: { count: items.length, items }, reply }])).toMatchObject({
+    Precision: all,
+    Recall: all,
+  });
+}
+
+test.each<[string, (photo: Sharp) => Sharp]>([
+  ['plain', (photo) => photo],
+  ['progressive', (photo) => photo.jpeg({ progressive: true })],
+  ['greyscale', (photo) => photo.toColourspace('b-w')],
+  ['EXIF-mirrored', (photo) => photo.flop().withMetadata({ orientation: 2 })],
+  ['EXIF upside-down', (photo) => photo.rotate(180).withMetadata({ orientation: 3 })],
+  ['EXIF right-turned', (photo) => photo.rotate(270).withMetadata({ orientation: 6 })],
+  ['EXIF left-turned', (photo) => photo.rotate(90).withMetadata({ orientation: 8 })],
+])('on a %s JPEG, the markers lie on the 20 tablets and 2 halves, with no doubt', async (_, edit) => {
+  const reply = await countEdited(edit);
+  expectAMarkerOnEach(tray.pills, reply);
+  expect(totalsByKind(reply.detections)).toEqual({ whole: 20, half: 2, capsule: 0 });
+  expect(reply).toMatchObject({ doubts: [], warnings: [] });
+});
+
+test('501 pills count as 501', async () => {
+  const { jpeg, pills } = await trayPhoto({ seed: 2, whole: 501, width: 1200, height: 900 });
+  expectAMarkerOnEach(pills, await count(jpeg, 'tablet'));
+});
+
+test('one pill that fills a third of the photo counts as one', async () => {
+  const { jpeg, pills } = await trayPhoto({ seed: 5, whole: 1, ...small });
+  const [{ x, y, w }] = pills;
+  const [left, top, side] = [x - 1.5 * w, y - 1.5 * w, 3 * w].map(Math.round);
+  const closeUp = await sharp(jpeg).extract({ left, top, width: side, height: side }).resize(900).toBuffer();
+  expect((await count(closeUp, 'half')).detections).toMatchObject([{ kind: 'whole' }]);
+});
+
+test('an empty tray has no pills', async () => {
+  const { jpeg } = await trayPhoto({ seed: 3, ...small });
+  expect(await count(jpeg, 'half')).toEqual({ detections: [], doubts: [], warnings: [] });
+});
+
+test.each([
+  [1, 1],
+  [2048, 3],
+  [3, 2048],
+])('a blank photo of %i × %i has no pills', async (width, height) => {
+  const jpeg = await sharp({ create: { width, height, channels: 3, background: 'silver' } })
+    .jpeg()
+    .toBuffer();
+  expect((await count(jpeg, 'half')).detections).toEqual([]);
+});
+
+describe('the mode decides the kind and never hides a pill', () => {
+  test('halves in tablet mode are wholes that were seen as halves', async () => {
+    const { detections } = await count(tray.jpeg, 'tablet');
+    expect(totalsByKind(detections)).toEqual({ whole: 22, half: 0, capsule: 0 });
+    expect(detections.flatMap(({ seen_as }) => seen_as ?? [])).toEqual(['half', 'half']);
+  });
+
+  test('tablets in capsule mode are capsules', async () => {
+    expect(totalsByKind((await count(tray.jpeg, 'capsule')).detections)).toEqual({
+      whole: 0,
+      half: 0,
+      capsule: 22,
+    });
+  });
+
+  test('a two-tone capsule counts once in any mode', async () => {
+    const { jpeg } = await trayPhoto({ seed: 4, capsule: 30, ...small });
+    expect(totalsByKind((await count(jpeg, 'capsule')).detections)).toEqual({
+      whole: 0,
+      half: 0,
+      capsule: 30,
+    });
+    const { detections } = await count(jpeg, 'half');
+    expect(totalsByKind(detections)).toEqual({ whole: 30, half: 0, capsule: 0 });
+    expect(new Set(detections.flatMap(({ seen_as }) => seen_as ?? []))).toEqual(new Set(['capsule']));
+  });
+});
+
+test.each<[string, (photo: Sharp) => Sharp]>([
+  ['blurred', (photo) => photo.blur(4.5)],
+  ['too_dark', (photo) => photo.linear(0.15)],
+  [
+    'too_far',
+    (photo) =>
+      photo.resize(240).extend({ left: 280, right: 280, top: 210, bottom: 210, background: 'silver' }),
+  ],
+  [
+    'cut_off',
+    (photo) =>
+      photo.extract({
+        left: 0,
+        top: 0,
+        width: Math.round(Math.max(...tray.pills.map(({ x }) => x)) + 8),
+        height: 600,
+      }),
+  ],
+  [
+    'cut_off',
+    (photo) =>
+      photo.extract({
+        left: 0,
+        top: 0,
+        width: 800,
+        height: Math.round(Math.max(...tray.pills.map(({ y }) => y)) - 4),
+      }),
+  ],
+])('a photo that is %s says so', async (warning, edit) => {
+  expect((await countEdited(edit)).warnings).toEqual([warning]);
+});
