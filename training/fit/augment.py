@@ -9,9 +9,6 @@ from torch.nn import functional
 from network import UNIT_PIXELS
 from pool import FIELDS, SIDE, columns
 
-# A CPU gets more from many small steps than from a few that see far.
-CROP = 256 if torch.cuda.is_available() else 128
-
 
 def uniform(like: Tensor, low: float, high: float, channels: int = 1) -> Tensor:
     """One draw for each picture of a batch, or for each of its channels."""
@@ -22,11 +19,11 @@ def chance(like: Tensor, probability: float) -> Tensor:
     return (uniform(like, 0, 1) < probability).float()
 
 
-def crop(pictures: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
+def crop(pictures: Tensor, labels: Tensor, size: int) -> tuple[Tensor, Tensor]:
     """Half of the crops keep to whole pixels, since resampling softens and real input is often sharp."""
     resampled = chance(pictures, 0.5)
     zoom = torch.exp(resampled * (uniform(pictures, -0.14, 0.14) + uniform(pictures, -0.08, 0.08, 2)))
-    slack = (SIDE - CROP * zoom) / 2
+    slack = (SIDE - size * zoom) / 2
     # Most crops are drawn to a pill, since bare ground has less to teach.
     chosen = (uniform(pictures, 0, 0.999)[:, 0] * (columns(labels)["w"] > 0).sum(1)[:, None, None]).long()
     to_pill = (labels[..., :2].gather(1, chosen.expand(-1, 1, 2)) - SIDE / 2).view(-1, 2, 1, 1)
@@ -35,7 +32,7 @@ def crop(pictures: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
     step = (zoom * torch.where(uniform(pictures, 0, 1, 2) < 0.5, -1, 1))[..., 0]
     turned = chance(pictures, 0.5)[:, 0, 0] > 0
 
-    along = (middle + step * (torch.arange(CROP, device=pictures.device) + 0.5 - CROP / 2)) * 2 / SIDE - 1
+    along = (middle + step * (torch.arange(size, device=pictures.device) + 0.5 - size / 2)) * 2 / SIDE - 1
     grid = torch.stack(torch.broadcast_tensors(along[:, 0, None, :], along[:, 1, :, None]), -1)
     grid = torch.where(turned[..., None, None], grid.transpose(1, 2), grid)
     source = pictures.permute(0, 3, 1, 2).float() / 255
@@ -43,7 +40,7 @@ def crop(pictures: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
 
     pill = columns(labels)
     for axis, (place, extent, moment) in enumerate((("x", "w", "xx"), ("y", "h", "yy"))):
-        pill[place] = (pill[place] - middle[:, axis]) / step[:, axis] + CROP / 2
+        pill[place] = (pill[place] - middle[:, axis]) / step[:, axis] + size / 2
         pill[extent] = pill[extent] / step[:, axis].abs()
         pill[moment] = pill[moment] / step[:, axis] ** 2
     area = step[:, 0] * step[:, 1]
@@ -67,8 +64,8 @@ def refocus(crops: Tensor, labels: Tensor) -> Tensor:
     bearing = uniform(chosen, 0, math.pi)
     sharpening = chance(chosen, 0.5) * uniform(chosen, 0, 1.3) * (defocus < 0.9)
 
-    across = torch.fft.rfftfreq(CROP, device=crops.device)[None, :]
-    down = torch.fft.fftfreq(CROP, device=crops.device)[:, None]
+    across = torch.fft.rfftfreq(crops.shape[-1], device=crops.device)[None, :]
+    down = torch.fft.fftfreq(crops.shape[-1], device=crops.device)[:, None]
     falloff = -2 * math.pi**2 * (across**2 + down**2)
     phase = math.pi * shake * (across * bearing.cos() + down * bearing.sin()).abs() + 1e-6
     response = torch.exp(falloff * defocus**2) * phase.sin() / phase

@@ -1,6 +1,7 @@
 """Trains the pill counter for a set time and writes its weights. Run it from the repository's root."""
 
 import argparse
+import itertools
 import os
 import shlex
 import time
@@ -12,7 +13,7 @@ import torch
 from torch import Tensor
 
 import weights
-from augment import CROP, crop, recolour, refocus
+from augment import crop, recolour, refocus
 from loss import losses, nearest_pills
 from network import STRIDE, Network
 from optimiser import Optimiser
@@ -20,7 +21,13 @@ from pool import RECORD, Pool
 
 ON_GPU = torch.cuda.is_available()
 STEPS_BETWEEN_CHECKS = 20 if ON_GPU else 2
+# A CPU's batches are small, so some hold more and smaller crops. A network that sees only small crops
+# comes to rely on their borders, and loses confidence on whole photos.
+FULL_CROP = 256
+CROPS = (FULL_CROP,) if ON_GPU else (FULL_CROP, 160, 224, 128, 192)
+# Shares of the training time.
 WARM_UP = 0.02
+SETTLING = 0.12
 SEEDS_PER_RENDERER = 1_000_000
 
 
@@ -33,7 +40,7 @@ def arguments() -> argparse.Namespace:
     parser.add_argument("--photos", help="a folder of labelled real photos to mix in")
     parser.add_argument("--fresh", action="store_true", help="start from noise, not the committed weights")
     parser.add_argument("--rate", type=float, default=0.005)
-    parser.add_argument("--batch", type=int, default=128 if ON_GPU else 24)
+    parser.add_argument("--batch", type=int, default=128 if ON_GPU else 7, help="in full crops")
     parser.add_argument(
         "--pool", type=int, default=120_000 if ON_GPU else 10_000, help="scenes kept, 0.3 MB each"
     )
@@ -61,7 +68,7 @@ def training_step(
 ) -> Callable[[], None]:
     """Each call trains on one batch and moves `errors` towards that batch's."""
     # On a CPU, compiling speeds up only the search for the nearest pills.
-    fused_nearest_pills = torch.compile(nearest_pills)
+    fused_nearest_pills = torch.compile(nearest_pills, dynamic=False)
     fused_crop = torch.compile(crop, disable=not ON_GPU)
     fused_recolour = torch.compile(recolour, disable=not ON_GPU)
 
@@ -71,10 +78,13 @@ def training_step(
             output = network(levels)
         return losses(output, owners)
 
+    sizes = itertools.cycle(CROPS)
+
     def step() -> None:
-        crops, labels = fused_crop(*pool.sample(batch))
+        size = next(sizes)
+        crops, labels = fused_crop(*pool.sample(batch * FULL_CROP**2 // size**2), size)
         crops = refocus(crops, labels)
-        parts = judge(fused_recolour(crops), fused_nearest_pills(labels, CROP // STRIDE))
+        parts = judge(fused_recolour(crops), fused_nearest_pills(labels, size // STRIDE))
         parts.sum().backward()
         optimiser.step()
         errors.lerp_(parts.detach(), 0.03)
@@ -100,7 +110,7 @@ def main() -> None:
         network = Network().to(device)
         pool.take_arrivals(at_least=128)
         if not options.fresh:
-            weights.resume(network, recolour(crop(*pool.sample(128))[0]))
+            weights.resume(network, recolour(crop(*pool.sample(128), FULL_CROP)[0]))
         optimiser = Optimiser(network, device)
         errors = torch.zeros(4, device=device)
         step = training_step(network, optimiser, pool, options.batch, errors)
@@ -109,6 +119,8 @@ def main() -> None:
         while (now := time.monotonic()) < deadline:
             progress = (now - start) / (deadline - start)
             pool.take_arrivals()
+            # A CPU's small batches have noisy statistics, so it ends on the fixed ones that counting uses.
+            network.train(ON_GPU or progress < 1 - SETTLING)
             optimiser.set_rate(options.rate * min(progress / WARM_UP, 1 - progress))
             for _ in range(STEPS_BETWEEN_CHECKS):
                 step()
@@ -123,7 +135,7 @@ def main() -> None:
                 weights.save(network, options.out)
     weights.save(network, options.out)
     weights.save_probe(network, options.out)
-    print(f"Trained on {steps * options.batch} crops of {pool.received} scenes.")
+    print(f"Trained for {steps} steps on {pool.received} scenes.")
 
 
 if __name__ == "__main__":
