@@ -16,7 +16,6 @@ import {
   swipe,
   tapPhoto,
   total,
-  trayOf,
   withCamera,
 } from './count';
 import { expect, test } from './fixtures';

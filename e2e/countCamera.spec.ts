@@ -14,7 +14,6 @@ import {
   sidewaysPhoto,
   tapPhoto,
   total,
-  trayOf,
   withCamera,
 } from './count';
 import { expect, test } from './fixtures';

@@ -7,6 +7,7 @@ import { secureStore } from '@/lib/secureStore';
 import { sessionKey } from '@/lib/storageKeys';
 import { useSession } from '@/store/session';
 
+jest.mock('expo-video', () => ({}));
 jest.mock('@/lib/settings', () => ({
   missingSettings: [],
   supabaseSettings: () => ({ url: 'http://127.0.0.1:1', key: 'key' }),

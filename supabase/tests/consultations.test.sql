@@ -61,7 +61,7 @@ call pg_temp.act_as('advisor');
 select is_empty('select * from consultations', 'an advisor sees no unassigned thread');
 reset role;
 select is((select email::text from admin.unassigned_consultations where id = pg_temp.id('thread')),
-  'member@example.com', 'the admin does');
+  'member@pgtap.example', 'the admin does');
 select throws_ok($$ update consultations set advisor_id = pg_temp.id('stranger') where id = pg_temp.id('thread') $$,
   '23514', 'This member is not an advisor', 'only an advisor is assigned');
 select pg_temp.ask('own', asker => 'successor');

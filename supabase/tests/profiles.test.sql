@@ -25,7 +25,7 @@ select is(deletion_requested_at, now()::timestamptz(3), 'and keeps the first sta
 
 reset role;
 select is((select display_name from profiles where id = pg_temp.id('second')), null, 'others are untouched');
-select is((select due_at from admin.deletion_requests where email = 'first@example.com'),
+select is((select due_at from admin.deletion_requests where email = 'first@pgtap.example'),
   now()::timestamptz(3) + interval '30 days', 'the admin sees when the request is due');
 
 select * from finish();
