@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { MemberGate } from '@/features/account';
 import { ConsultSync } from '@/features/consult';
 import { ProgressSync } from '@/features/learn';
@@ -10,9 +11,11 @@ export default function MemberLayout() {
   return (
     <MemberGate>
       <Stack screenOptions={{ headerShown: false }} />
-      <ScenarioSync />
-      <ConsultSync />
-      <ProgressSync />
+      <AfterFirstFrame>
+        <ScenarioSync />
+        <ConsultSync />
+        <ProgressSync />
+      </AfterFirstFrame>
     </MemberGate>
   );
 }

@@ -5,6 +5,9 @@ import { radius, type Color, type Tone } from '@/styles/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+/** Loaded at the start. Otherwise each icon is drawn twice, first as a blank. */
+export const iconFont = Ionicons.font;
+
 /** Icons are decoration: the control or text beside one carries its meaning. */
 export function Icon({ name, size = 20, color = 'text' }: { name: IconName; size?: number; color?: Color }) {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;

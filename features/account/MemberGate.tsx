@@ -1,6 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { MemberContext } from '@/hooks/useMember';
 import { useSession, watchSession, type Member } from '@/store/session';
 import { hideToast } from '@/store/toast';
@@ -14,6 +15,9 @@ export function MemberGate({ children }: { children: ReactNode }) {
   return (
     <MemberScope key={member.id} member={member}>
       <ProfileGate>{children}</ProfileGate>
+      <AfterFirstFrame>
+        <AccountSync />
+      </AfterFirstFrame>
     </MemberScope>
   );
 }
@@ -26,7 +30,6 @@ function MemberScope({ member, children }: { member: Member; children: ReactNode
         defaultOptions: { queries: { retry: false }, mutations: { networkMode: 'always' } },
       }),
   );
-  useEffect(() => watchSession(), []);
   useEffect(
     () => () => {
       queries.clear();
@@ -45,6 +48,11 @@ function MemberScope({ member, children }: { member: Member; children: ReactNode
 }
 
 function ProfileGate({ children }: { children: ReactNode }) {
-  useProfileRefresh();
   return useStoredProfile()?.display_name ? children : <WelcomeScreen />;
+}
+
+function AccountSync() {
+  useEffect(() => watchSession(), []);
+  useProfileRefresh();
+  return null;
 }

@@ -5,10 +5,11 @@ import { supabase } from '@/lib/supabase';
 import { isWaiting } from './rules/outgoing';
 import { sendWaiting } from './sync/outbox';
 import { sendReads } from './sync/reads';
+import { useListRefresh } from './useConsultations';
 import { useDevice } from './useDevice';
 import { refreshKey } from './useRefresh';
 
-/** Sends waiting messages and read marks, whichever screen is open. */
+/** Sends waiting messages and read marks and keeps the unread count current, whichever screen is open. */
 export function ConsultSync() {
   const device = useDevice();
   const queries = useQueryClient();
@@ -20,5 +21,6 @@ export function ConsultSync() {
     void queries.invalidateQueries({ queryKey: refreshKey });
   });
   useUploader('readMarks', marksWait, () => sendReads(supabase(), device));
+  useListRefresh(30_000);
   return null;
 }

@@ -24,9 +24,6 @@ export function useListRefresh(interval: number) {
   return useRefresh('list', () => refreshList(supabase(), device), interval);
 }
 
-export function useUnreadCount() {
-  useListRefresh(30_000);
-  return useConsultations()?.reduce((sum, { unread }) => sum + unread, 0) ?? 0;
-}
+export const useUnreadCount = () => useConsultations()?.reduce((sum, { unread }) => sum + unread, 0) ?? 0;
 
 export const useConsultationCount = () => useConsultations()?.length ?? 0;

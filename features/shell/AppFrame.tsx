@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { iconFont } from '@/components/ui/Icon';
 import { Toaster } from '@/components/ui/Toaster';
 import { watchDevice } from '@/lib/connection';
 import { restoreLanguage, startTranslations } from '@/lib/i18n';
@@ -17,7 +18,7 @@ watchDevice();
 
 /** Reads what the device remembers, with the splash screen up. Nothing here waits for the network. */
 function useStartUp() {
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
   const [restored, setRestored] = useState<{ error?: unknown }>();
   useEffect(() => {
     Promise.all([restoreLanguage(), restoreSession()]).then(

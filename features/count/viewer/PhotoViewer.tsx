@@ -81,5 +81,6 @@ function Layers({ tray, viewer, bare, onTap, stage }: Props & { stage: Stage }) 
 const styles = StyleSheet.create({
   frame: { flex: 1, minHeight: '36%', overflow: 'hidden', backgroundColor: photoColors.ground },
   photo: { flex: 1, pointerEvents: 'none' },
-  markers: { position: 'absolute', inset: -overscan },
+  // Hiding the back face gives the markers their own layer in a browser, so a tap does not repaint the photo.
+  markers: { position: 'absolute', inset: -overscan, backfaceVisibility: 'hidden' },
 });
