@@ -83,6 +83,17 @@ test('an expired code is refused', async ({ page, member }) => {
   await expect(page.getByRole('alert')).toContainText('wrong or has expired');
 });
 
+test('a code that has arrived can be used while no new one may be sent', async ({ page, member }) => {
+  await page.goto('/');
+  const code = await askForCode(page, member.email);
+  await button(page, 'Change').click();
+  await page.route(/auth\/v1\/otp/, (route) => route.fulfill({ status: 429, json: {} }));
+  await button(page, 'Send code').click();
+  await button(page, 'I have a code').click();
+  await enterCode(page, code);
+  await expect(page.getByRole('tablist')).toBeVisible();
+});
+
 test('an unreachable service says so and offers Retry', async ({ page }) => {
   await page.route(backend(), (route) => route.abort());
   await page.goto('/');
@@ -146,6 +157,23 @@ test('signing out offline warns of pending edits and clears the device', async (
   await button(page, 'Sign out anyway').click();
   await expect(field(page, 'E-mail address')).toBeVisible();
   await expect.poll(() => storedKeys(page)).toEqual([]);
+});
+
+test('a tab that was left open steps out when someone else signs in', async ({ memberPage: page }) => {
+  const forgotten = await page.context().newPage();
+  await forgotten.goto('/', { waitUntil: 'networkidle' });
+  await expect(forgotten.getByRole('tablist')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(screen(page)).toContainText('Offline');
+  await askToSignOut(page);
+  await button(sheet(page), 'Sign out').click();
+  await expect.poll(() => storedKeys(page)).toEqual([]);
+  await page.context().setOffline(false);
+
+  await enterCode(page, await askForCode(page, (await newMember()).email));
+  await expect(forgotten.getByText('Your session has ended.')).toBeVisible();
+  await saveScenario(page, 'Mine');
+  await expect(scenarioCard(page, 'Mine')).toContainText('Synced');
 });
 
 test('a late reply for one account does not appear in the next', async ({ memberPage: page, member }) => {

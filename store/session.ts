@@ -54,6 +54,10 @@ export async function endSession(ending: Ending) {
 export function watchSession() {
   const { auth } = supabase();
   const { data } = auth.onAuthStateChange((_event, session) => {
+    const { member } = useSession.getState();
+    // Another browser tab has signed in as someone else. This one steps out, and leaves them signed in.
+    if (session && member && session.user.id !== member.id)
+      useSession.setState({ member: null, ending: 'refused' });
     if (session) return;
     // An unreachable server also gives no session, but only a refusal takes it out of the store.
     void secureStore.getItem(sessionKey).then((stored) => (stored ? undefined : endSession('refused')));

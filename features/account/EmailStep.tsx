@@ -41,7 +41,20 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (email: st
         enterKeyHint="send"
         onSubmitEditing={() => send()}
       />
-      {problem && <Notice tone="danger" message={t(`account.signIn.problems.${problem}`)} />}
+      {problem && (
+        <Notice
+          tone="danger"
+          message={t(`account.signIn.problems.${problem}`)}
+          action={
+            problem === 'tooSoon'
+              ? {
+                  label: t('account.signIn.haveCode'),
+                  onPress: form.handleSubmit((values) => onSent(values.email)),
+                }
+              : undefined
+          }
+        />
+      )}
       <Button
         label={t(problem === 'unreachable' ? 'common.retry' : 'account.signIn.sendCode')}
         busy={form.formState.isSubmitting}

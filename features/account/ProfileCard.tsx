@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Divider } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/Icon';
-import { SideBySide } from '@/components/ui/SideBySide';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useMember } from '@/hooks/useMember';
@@ -33,7 +32,7 @@ export function ProfileCard({ totals }: { totals: { label: string; count: number
         </Row>
       </Row>
       <Divider />
-      <SideBySide>
+      <Row wrap style={styles.totals}>
         {totals.map(({ label, count }) => (
           <Column key={label} accessible role="group" aria-label={`${label}: ${count}`}>
             <Text variant="caption" color="muted" align="center">
@@ -44,12 +43,13 @@ export function ProfileCard({ totals }: { totals: { label: string; count: number
             </Text>
           </Column>
         ))}
-      </SideBySide>
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
+  totals: { justifyContent: 'space-around' },
   identity: { maxWidth: '100%' },
 });

@@ -6,6 +6,7 @@ export const account = {
     badEmail: 'Enter an e-mail address, such as you@example.com.',
     sendCode: 'Send code',
     noPassword: 'No password needed. We e-mail you a one-time code, and make your account if you are new.',
+    haveCode: 'I have a code',
     enterCode: 'Enter your code',
     code: 'One-time code',
     sentTo: 'We sent it to {{email}}.',

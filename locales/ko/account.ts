@@ -9,6 +9,7 @@ export const account: Translation<typeof english> = {
     badEmail: 'you@example.com 형식으로 입력해 주세요.',
     sendCode: '인증번호 받기',
     noPassword: '비밀번호는 필요 없어요. 이메일로 인증번호를 보내 드리고, 처음이라면 계정도 만들어 드려요.',
+    haveCode: '받은 번호 입력',
     enterCode: '인증번호 입력',
     code: '인증번호',
     sentTo: '{{email}} 주소로 보냈어요.',
