@@ -12,7 +12,7 @@ import { RENDERED_SETS, renderedCase, type Case } from './renderedSets';
 
 const SETS = Object.keys(RENDERED_SETS) as (keyof typeof RENDERED_SETS)[];
 const USAGE = `Usage: npm run evaluate -- [--mode MODE] [--draw OUT] FOLDER
-       npm run evaluate -- --rendered SCENES_PER_SET [--draw OUT] [${SETS.join('|')}]…`;
+       npm run evaluate -- --rendered SCENES_PER_SET [--tidy] [--draw OUT] [${SETS.join('|')}]…`;
 
 async function* photoCases(folders: string[], mode: CountMode): AsyncGenerator<Case> {
   if (folders.length === 0) throw new Error(USAGE);
@@ -21,10 +21,11 @@ async function* photoCases(folders: string[], mode: CountMode): AsyncGenerator<C
   }
 }
 
-async function* renderedCases(names: string[], scenes: number): AsyncGenerator<Case> {
+async function* renderedCases(names: string[], scenes: number, tidy = false): AsyncGenerator<Case> {
   const sets = SETS.filter((set) => names.length === 0 || names.includes(set));
   if (!Number.isInteger(scenes) || scenes < 1 || sets.length < names.length) throw new Error(USAGE);
-  for (const set of sets) for (let index = 0; index < scenes; index++) yield renderedCase(set, index);
+  for (const set of sets)
+    for (let index = 0; index < scenes; index++) yield renderedCase(set, index, tidy ? 'tidy' : 'any');
 }
 
 function printMeasures(title: string, outcomes: Outcome[]): void {
@@ -39,11 +40,16 @@ function printMeasures(title: string, outcomes: Outcome[]): void {
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
-    options: { mode: { type: 'string' }, rendered: { type: 'string' }, draw: { type: 'string' } },
+    options: {
+      mode: { type: 'string' },
+      rendered: { type: 'string' },
+      tidy: { type: 'boolean' },
+      draw: { type: 'string' },
+    },
     allowPositionals: true,
   });
   const cases = values.rendered
-    ? renderedCases(positionals, Number(values.rendered))
+    ? renderedCases(positionals, Number(values.rendered), values.tidy)
     : photoCases(positionals, parseMode(values.mode));
   const drawings = values.draw && asTyped(values.draw);
   if (drawings) await mkdir(drawings, { recursive: true });

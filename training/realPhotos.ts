@@ -51,7 +51,7 @@ export async function mosaic(
   for (let top = 0, rowHeight = 0; top < side; top += rowHeight, rowHeight = 0) {
     for (let left = 0; left < side;) {
       const source = random.pick(photos);
-      const photo = await zoomed(source, Math.min(2, pillPixels / pillPixelsOf(source)));
+      const photo = await zoomed(source, Math.min(2.5, pillPixels / pillPixelsOf(source)));
       const [width, height] = [Math.min(photo.width, side - left), Math.min(photo.height, side - top)];
       const [fromX, fromY] = [random.int(0, photo.width - width), random.int(0, photo.height - height)];
       for (let row = 0; row < height; row++) {

@@ -26,8 +26,12 @@ export const RENDERED_SETS = {
   empty: { firstSeed: 5_000_000, contents: ALL, fewest: 0, most: 0 },
 } as const;
 
-/** A whole photo from the renderer's full range of grounds, clutter and light, with no scene left out as too hard. */
-export async function renderedCase(set: keyof typeof RENDERED_SETS, index: number): Promise<Case> {
+/** A whole photo. No scene is left out for being too hard. */
+export async function renderedCase(
+  set: keyof typeof RENDERED_SETS,
+  index: number,
+  setting: 'any' | 'tidy',
+): Promise<Case> {
   const { firstSeed, fewest, most, ...choices } = RENDERED_SETS[set];
   const random = new Random(firstSeed + index);
   const contents = random.pick(choices.contents);
@@ -39,7 +43,7 @@ export async function renderedCase(set: keyof typeof RENDERED_SETS, index: numbe
       height: HEIGHT,
       pillPixels: random.scale(Math.min(40, 0.85 * largest), largest),
     };
-    const scene = anyScene(random, { frame, contents, count, whole: true });
+    const scene = anyScene(random, { frame, contents, count, setting, whole: true });
     // Clutter or a small dish may have left too little room.
     if (scene.bodies.filter(({ pill }) => pill).length < fewest) continue;
     const picture = render(scene);

@@ -12,25 +12,28 @@ import record from './sceneRecord.json';
 import { toSharp } from './toSharp';
 
 const { side, maxPills, fields } = record;
-const REAL_SHARE = 0.06;
+const REAL_SHARE = 0.14;
+const CLUTTERED_SHARE = 0.15;
 /** A pill with more of it covered cannot be seen, and asking for it would teach guessing. */
 const HIDDEN = 0.85;
 
 /** Mostly the size that the counter rescales pills to, and otherwise any size that its first look may meet. */
 function anyPillPixels(random: Random): number {
-  const [low, high] = { tiny: [7, 20], usual: [20, 38], large: [38, 200] }[
-    random.weighted({ tiny: 10, usual: 79, large: 11 })
+  const [low, high] = { tiny: [7, 20], usual: [20, 38], large: [38, 130] }[
+    random.weighted({ tiny: 10, usual: 74, large: 16 })
   ];
   return random.scale(low, high);
 }
 
 function anyBrief(random: Random, pillPixels: number): SceneBrief {
   const room = (side / pillPixels) ** 2;
-  const filled = random.chance(0.55) ? random.range(0.25, 0.95) : random.scale(0.008, 0.3);
+  const cluttered = random.chance(CLUTTERED_SHARE);
+  const filled = random.chance(cluttered ? 0 : 0.5) ? random.range(0.25, 0.95) : random.scale(0.008, 0.3);
   return {
     frame: { width: side, height: side, pillPixels },
-    contents: random.weighted({ tablets: 33, halves: 25, capsules: 29, mixed: 13 }),
-    count: random.chance(0.05) ? 0 : Math.min(maxPills, Math.ceil(room * filled)),
+    contents: random.weighted({ tablets: 31, halves: 23, capsules: 26, mixed: 20 }),
+    setting: cluttered ? 'cluttered' : 'any',
+    count: random.chance(cluttered ? 0.45 : 0.05) ? 0 : Math.min(maxPills, Math.ceil(room * filled)),
     whole: random.chance(pillPixels < 20 ? 0.6 : 0.12),
   };
 }
@@ -46,7 +49,7 @@ function labelTable(pills: (Box | PillLabel)[]): Uint8Array {
       const [xx, xy, yy] = 'kind' in pill ? pill.ellipse : [inscribed, 0, inscribed];
       const known = 'kind' in pill && {
         size: pill.size,
-        covered: pill.covered,
+
         kind: PILL_KINDS.indexOf(pill.kind),
       };
       const values: Record<string, number> = { x, y, w, h, xx, xy, yy, ...known };

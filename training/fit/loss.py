@@ -35,7 +35,7 @@ def nearest_pills(labels: Tensor, cells: int) -> Tensor:
 
 
 def losses(output: Tensor, owners: Tensor) -> Tensor:
-    """The errors of the heat map, the geometry, the kinds, and how much of a pill is hidden."""
+    """The errors of the heat map, the geometry and the kinds."""
     said = {name: output[:, index].flatten(1) for index, name in enumerate(OUTPUTS)}
     pill = columns(owners)
     dx, dy = pill["x"], pill["y"]
@@ -46,23 +46,25 @@ def losses(output: Tensor, owners: Tensor) -> Tensor:
 
     # A pill in a real photo has a loose box and no more. It is known to be there, and to be no half.
     rendered = pill["size"] > 0
-    judged = rendered | (heat > 0.9) | (heat < 0.002)
+    judged = torch.where(rendered | (heat > 0.9) | (heat < 0.02), 1, 0.4)
     entropy = -torch.xlogy(heat, heat) - torch.xlogy(1 - heat, 1 - heat)
     surprise = functional.binary_cross_entropy_with_logits(said["heat"], heat, reduction="none") - entropy
     # Gross errors change a count and small ones on a peak's slopes do not, so gross ones weigh more.
     gross = 0.1 + (said["heat"].detach().sigmoid() - heat).abs()
     # A large pill covers many cells but is still one pill, and tiny ones are only ever measured, not counted.
     area = (pill["w"] * pill["h"]).clamp(min=1)
-    per_pill = torch.minimum(44**2 / area, torch.maximum(area, pill["size"] ** 2) / 22**2).clamp(0.12, 1)
+    per_pill = torch.minimum(52**2 / area, torch.maximum(area, pill["size"] ** 2) / 22**2).clamp(0.12, 1)
     heat_error = surprise * gross * judged * torch.where(heat > 0.01, per_pill, 1)
 
     near = heat**2 * per_pill
     offset = ((said["dx"] * STRIDE - dx).abs() + (said["dy"] * STRIDE - dy).abs()) / pill["size"].clamp(
         min=20
     )
-    geometry = 2 * offset
+    geometry = 2 * offset * torch.where(rendered, 1, 0.4)
     for name, field in (("logW", "w"), ("logH", "h"), ("logSize", "size")):
-        geometry = geometry + (said[name] - torch.log(pill[field].clamp(min=1) / UNIT_PIXELS)).abs()
+        geometry = (
+            geometry + rendered * (said[name] - torch.log(pill[field].clamp(min=1) / UNIT_PIXELS)).abs()
+        )
 
     whole, half, capsule = torch.stack((said["whole"], said["half"], said["capsule"])).log_softmax(0)
     uncut = torch.logaddexp(whole, capsule)
@@ -74,6 +76,7 @@ def losses(output: Tensor, owners: Tensor) -> Tensor:
         4 * heat_error,
         0.25 * geometry * near * rendered,
         (2.5 * cut_error + 0.15 * form_error) * near * legible,
-        0.3 * (said["covered"] - pill["covered"]).abs() * near * rendered,
     )
-    return torch.stack([part.mean() for part in parts]) * 100
+    # A photo of three pills must be as right as one of three hundred, though it has far fewer to learn from.
+    sparse = torch.sqrt(0.05 / heat.mean(1, keepdim=True).clamp(min=0.007)).clamp(min=0.8)
+    return torch.stack([(part * sparse).mean() for part in parts]) * 100

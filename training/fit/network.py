@@ -7,7 +7,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 STRIDE = 4
-OUTPUTS = ("heat", "dx", "dy", "logW", "logH", "logSize", "whole", "half", "capsule", "covered")
+OUTPUTS = ("heat", "dx", "dy", "logW", "logH", "logSize", "whole", "half", "capsule")
 # Lengths come out as logarithms of their ratio to this many pixels, so that they start near zero.
 UNIT_PIXELS = 28
 # The kernel keeps activations in 16 bits, this many of them after the point.

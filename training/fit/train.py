@@ -112,7 +112,7 @@ def main() -> None:
         if not options.fresh:
             weights.resume(network, recolour(crop(*pool.sample(128), FULL_CROP)[0]))
         optimiser = Optimiser(network, device)
-        errors = torch.zeros(4, device=device)
+        errors = torch.zeros(3, device=device)
         step = training_step(network, optimiser, pool, options.batch, errors)
 
         start, steps, reports = time.monotonic(), 0, 0

@@ -70,12 +70,12 @@ export function convolveRow(
           d1 = add(d1, pair, high);
           weights += 32;
           at += 4;
-        } while (at != end);
+        } while (at !== end);
         at += sourceRowBytes - windowRowBytes;
       } while (--rows);
       const to = target + x * cellBytes + group;
       const from = addend + group;
-      const floor = i16x8.splat(<i16>least);
+      const floor = i16x8.splat(i16(least));
       finish(to, a0, a1, shift, from + (x >> addendShift) * cellBytes, floor);
       finish(to + cellBytes, b0, b1, shift, from + ((x + 1) >> addendShift) * cellBytes, floor);
       finish(to + cellBytes * 2, c0, c1, shift, from + ((x + 2) >> addendShift) * cellBytes, floor);
@@ -106,7 +106,7 @@ export function resampleRow(
 ): void {
   memory.fill(line, 0, sourceWidth * 16);
   for (let tap = rowTaps; tap < rowTaps + rowTapCount * 8; tap += 8) {
-    if (load<f32>(tap, 4) == 0) continue;
+    if (load<f32>(tap, 4) === 0) continue;
     const row = source + load<usize>(tap) * sourceRowBytes;
     const weight = v128.load32_splat(tap, 4);
     for (let x: usize = 0; x < sourceWidth; x++) {

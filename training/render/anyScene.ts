@@ -7,7 +7,7 @@ import { anyExposure } from './exposure';
 import { bodyAt } from './footprint';
 import { pour, type Area, type Pouring } from './layout';
 import { anyLighting } from './lighting';
-import { anyMaterial, groundColour, plain, type Material } from './materials';
+import { anyMaterial, groundColour, plain, print, type Material } from './materials';
 import { scaled, times } from './maths';
 import { Product } from './product';
 import type { Random } from './random';
@@ -21,7 +21,15 @@ const SHAPES = {
   mixed: { round: 32, oval: 12, oblong: 16, square: 3, polygon: 5, ball: 3, capsule: 20, softgel: 9 },
 };
 
+/** The chance of each thing in a scene. `tidy` is a pharmacist who takes care; `cluttered` teaches what is no pill. */
+const SETTINGS = {
+  any: { alike: 0.2, tray: 0.5, clutter: 0.4, riding: 0.25 },
+  tidy: { alike: 0, tray: 1, clutter: 0, riding: 0 },
+  cluttered: { alike: 0, tray: 0.2, clutter: 0.8, riding: 0 },
+};
+
 export interface SceneBrief {
+  setting?: keyof typeof SETTINGS;
   frame: Frame;
   contents: keyof typeof SHAPES;
   /** How many pills to pour. Fewer land if there is no room. */
@@ -35,7 +43,7 @@ function anyPieces(random: Random, { contents, count }: SceneBrief): Piece[] {
   const product = (from: SceneBrief['contents'], size: number) =>
     Product.random(random, random.weighted(SHAPES[from] as typeof SHAPES.mixed), size);
   if (contents === 'mixed') {
-    const products = times(random.int(2, 9), () => product(contents, random.scale(0.62, 1.55)));
+    const products = times(random.int(2, 9), () => product(contents, random.scale(0.55, 1.7)));
     // Either an even mix, or one medicine with a few strays in it.
     const strays = random.pick([1, 1, 0.1]);
     return times(count, () => (random.chance(strays) ? random.pick(products) : products[0]).whole(random));
@@ -45,10 +53,10 @@ function anyPieces(random: Random, { contents, count }: SceneBrief): Piece[] {
   return times(count, () => (random.chance(halves) ? only.half(random) : only.whole(random)));
 }
 
-function anyPouring(random: Random, whole: boolean): Pouring {
+function anyPouring(random: Random, { whole, setting = 'any' }: SceneBrief): Pouring {
   // Deep heaps hide pills. The network must learn to tell them, but a whole photo has to be countable.
-  const riding = random.chance(0.25) ? random.scale(0.04, whole ? 0.15 : 0.7) : 0;
-  switch (random.weighted({ scattered: 22, clumped: 36, packed: 34, rows: 8 })) {
+  const riding = random.chance(SETTINGS[setting].riding) ? random.scale(0.04, whole ? 0.15 : 0.7) : 0;
+  switch (random.weighted({ scattered: 32, clumped: 36, packed: 34, rows: 8 })) {
     case 'scattered':
       return { touching: random.range(0, 0.4), settling: 1, aligned: 0.2, riding, heaps: 1 };
     case 'clumped':
@@ -112,30 +120,36 @@ function areaInView(random: Random, camera: Camera, whole: boolean, tray?: Tray)
 
 /** A scene drawn from the whole range of pills, grounds, clutter and light that the counter must cope with. */
 export function anyScene(random: Random, brief: SceneBrief): Scene {
-  const { frame, whole, backdrops = [] } = brief;
+  const { frame, whole, setting = 'any', backdrops = [] } = brief;
+  const chances = SETTINGS[setting];
   const camera = anyCamera(random, brief);
   const pieces = anyPieces(random, brief);
   const pillColour: Colour = pieces[0]?.coat.colourAt([0.3, 0.3, -0.1]) ?? offWhite(random);
   // White on white and its like: only shading tells the pills from the ground.
-  const alike = random.chance(0.2) && pillColour[1] > 0.35;
+  const alike = random.chance(chances.alike) && pillColour[1] > 0.35;
   const floorColour = alike
     ? scaled(blend(pillColour, offWhite(random), random.range(0, 0.3)), random.range(0.85, 1.06))
     : undefined;
 
-  const hasTray = random.chance(0.5);
-  const bare = !hasTray && (alike || random.chance(0.25));
-  const desk = bare ? plain(random, floorColour ?? groundColour(random)) : anyMaterial(random, backdrops);
+  const hasTray = random.chance(chances.tray);
+  const bare = setting === 'tidy' || (!hasTray && (alike || random.chance(0.25)));
+  const desk = bare
+    ? plain(random, floorColour ?? groundColour(random))
+    : setting === 'cluttered' && random.chance(0.4)
+      ? print(random)
+      : anyMaterial(random, backdrops);
   const tray = hasTray ? anyTray(random, frame, whole, desk, floorColour) : undefined;
   const area = areaInView(random, camera, whole, tray);
 
-  const clutter = times(random.chance(0.4) ? random.int(1, tray ? 5 : 2) : 0, area.anyPoint).flatMap(
-    ({ x, y }) => {
-      const parts = anyClutter(random, x, y);
-      return tray && random.chance(0.85)
-        ? parts.filter((spot) => tray.beyond(spot.x, spot.y) > tray.design.wall)
-        : parts;
-    },
-  );
+  const clutter = times(
+    random.chance(chances.clutter) ? random.int(1, tray ? 5 : 2) : 0,
+    area.anyPoint,
+  ).flatMap(({ x, y }) => {
+    const parts = anyClutter(random, x, y);
+    return tray && random.chance(0.85)
+      ? parts.filter((spot) => tray.beyond(spot.x, spot.y) > tray.design.wall)
+      : parts;
+  });
   const crumbs = times(random.chance(0.2) ? random.int(1, 14) : 0, area.anyPoint).flatMap(({ x, y }) =>
     crumb(random, pillColour, x, y),
   );
@@ -146,7 +160,7 @@ export function anyScene(random: Random, brief: SceneBrief): Scene {
     polish: random.chance(tray?.design.mirror ? 0.3 : 0.06) ? random.range(0.1, 0.5) : 0,
     bodies: [
       ...[...crumbs, ...clutter].map((spot) => ({ ...bodyAt(spot), layer: -1 })),
-      ...pour(random, pieces, area, anyPouring(random, whole), clutter),
+      ...pour(random, pieces, area, anyPouring(random, brief), clutter),
     ],
     lighting: anyLighting(random, random.chance(alike ? 0.55 : 0.1)),
     exposure: anyExposure(random, frame),

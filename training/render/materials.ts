@@ -117,7 +117,7 @@ function stone(random: Random): Material {
   );
 }
 
-function print(random: Random): Material {
+export function print(random: Random): Material {
   const letters = text(random, 0.2);
   const page: Field = (x, y) =>
     Math.floor(y) & 1 && noise(x / 14, Math.floor(y) / 5) > -0.3 ? letters(x, y) : 0;

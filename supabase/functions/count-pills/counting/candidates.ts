@@ -12,8 +12,6 @@ export interface Candidate extends Box {
   size: number;
   /** The chance of each kind. */
   kinds: Record<PillKind, number>;
-  /** The share of it that other pills hide. */
-  covered: number;
 }
 
 interface Peak {
@@ -64,7 +62,6 @@ function candidateAt(cells: Cells, column: number, row: number, view: View): Can
     score: scoreAt(cells, column, row),
     size: pixels('logSize', pitch),
     kinds: { whole: whole / total, half: half / total, capsule: capsule / total },
-    covered: said('covered'),
   };
 }
 

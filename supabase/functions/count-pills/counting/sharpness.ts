@@ -1,4 +1,4 @@
-import { colourAt } from '../photo/colourAt.ts';
+import { colourAt, colourDistance } from '../photo/colour.ts';
 import type { Photo } from '../photo/decodeJpeg.ts';
 import type { Candidate } from './candidates.ts';
 import { median } from './quantile.ts';
@@ -8,12 +8,7 @@ const PILLS_SAMPLED = 40;
 
 /** The greatest change of colour over a number of steps along a line. */
 const steepest = (line: number[][], steps: number) =>
-  Math.max(
-    1,
-    ...line
-      .slice(steps)
-      .map((colour, at) => Math.hypot(...colour.map((level, channel) => level - line[at][channel]))),
-  );
+  Math.max(1, ...line.slice(steps).map((colour, at) => colourDistance(colour, line[at])));
 
 function sharpnessAcross(photo: Photo, { x, y, w, h, size }: Candidate, bearing: number): number {
   const step = size / STEPS_A_PILL;

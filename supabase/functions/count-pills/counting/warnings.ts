@@ -1,5 +1,5 @@
 import type { CountWarning } from '../contract.ts';
-import { colourAt } from '../photo/colourAt.ts';
+import { colourAt } from '../photo/colour.ts';
 import type { Photo } from '../photo/decodeJpeg.ts';
 import type { Candidate } from './candidates.ts';
 import { median, quantile } from './quantile.ts';

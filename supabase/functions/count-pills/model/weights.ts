@@ -14,8 +14,7 @@ export interface Layer {
   filters: string;
 }
 
-export type Output =
-  'heat' | 'dx' | 'dy' | 'logW' | 'logH' | 'logSize' | 'whole' | 'half' | 'capsule' | 'covered';
+export type Output = 'heat' | 'dx' | 'dy' | 'logW' | 'logH' | 'logSize' | 'whole' | 'half' | 'capsule';
 
 export interface Weights {
   /** What each channel of the last map means. */

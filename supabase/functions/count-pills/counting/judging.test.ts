@@ -1,0 +1,81 @@
+import { describe, expect, test } from 'vitest';
+import { COUNT_MODES } from '../contract.ts';
+import { isCounted, type Candidate } from './candidates.ts';
+import { doubtsAmong } from './doubts.ts';
+import { kindOf } from './kinds.ts';
+import { weighedByLikeness } from './likeness.ts';
+
+const SIZE = 30;
+const halfBy = (half: number) => ({ kinds: { whole: 1 - half, half, capsule: 0 } });
+const pill = (place: number, changes: Partial<Candidate> = {}): Candidate => ({
+  x: (place + 0.5) * SIZE,
+  y: 0,
+  w: SIZE,
+  h: SIZE,
+  size: SIZE,
+  score: 0.97,
+  ...halfBy(0),
+  ...changes,
+});
+const row = Array.from({ length: 20 }, (_, place) => pill(place));
+
+describe('doubts', () => {
+  test.each<[string, Partial<Candidate>]>([
+    ['a near miss', { score: 0.45 }],
+    ['a weak detection', { score: 0.55 }],
+    ['a pill far larger than the rest', { size: SIZE * 2 }],
+    ['a pill far smaller than the rest', { size: SIZE / 2 }],
+
+    ['a piece that may be whole or half', halfBy(0.45)],
+  ])('%s is one', (_, changes) => {
+    const odd = pill(22, changes);
+    expect(doubtsAmong([...row, odd])).toEqual([odd]);
+  });
+
+  test('a faint mark, a clear half and a tray of many sizes are none', () => {
+    expect(doubtsAmong([...row, pill(20, { score: 0.12 }), pill(21, halfBy(0.99))])).toEqual([]);
+    expect(doubtsAmong(row.map((each, index) => ({ ...each, size: 18 + 1.5 * index })))).toEqual([]);
+  });
+
+  test('two pills that lie on one another are both doubts', () => {
+    expect(doubtsAmong([...row, pill(19.5)])).toEqual([pill(19), pill(19.5)]);
+  });
+
+  test('the closest call comes first', () => {
+    const doubts = doubtsAmong([0.62, 0.4, 0.51].map((score, place) => pill(place, { score })));
+    expect(doubts.map(({ score }) => score)).toEqual([0.51, 0.4, 0.62]);
+  });
+});
+
+test.each(COUNT_MODES)('in %s mode a likely half never passes as another kind in silence', (mode) => {
+  for (let percent = 50; percent <= 100; percent++) {
+    const piece = pill(0, halfBy(percent / 100));
+    expect(Object.values(kindOf(piece, mode)).includes('half') || doubtsAmong([piece]).length > 0).toBe(true);
+  }
+});
+
+describe('likeness', () => {
+  /** What becomes of a dark candidate at the end of a row of pills with the given grey levels. */
+  function darkAmong(levelOf: (place: number) => number, score: number): Candidate {
+    const levels = [...row.keys()].map(levelOf).concat(70);
+    const width = levels.length * SIZE;
+    const data = Uint8ClampedArray.from({ length: width * 4 }, (_, at) => levels[Math.floor(at / 4 / SIZE)]);
+    return weighedByLikeness({ width, height: 1, data }, [...row, pill(20, { score })])[20];
+  }
+
+  test('a dim reflection beside white pills is not counted', () => {
+    expect(isCounted(darkAmong(() => 230, 0.65))).toBe(false);
+  });
+
+  test('a clear stray of another colour still counts', () => {
+    expect(isCounted(darkAmong(() => 230, 0.95))).toBe(true);
+  });
+
+  test('a near miss that is just like the sure pills counts', () => {
+    expect(isCounted(darkAmong(() => 70, 0.42))).toBe(true);
+  });
+
+  test('on a mixed tray no colour is held against a pill', () => {
+    expect(darkAmong((place) => 40 + ((place * 83) % 210), 0.65).score).toBeGreaterThanOrEqual(0.65);
+  });
+});

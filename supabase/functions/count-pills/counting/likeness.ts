@@ -1,0 +1,63 @@
+import { colourAt, colourDistance } from '../photo/colour.ts';
+import type { Photo } from '../photo/decodeJpeg.ts';
+import { sizesApart, type Candidate } from './candidates.ts';
+import { overlapTest } from './overlap.ts';
+import { median, quantile } from './quantile.ts';
+
+const SURE = 0.9;
+const FEWEST_EXAMPLES = 10;
+const MOST_EXAMPLES = 60;
+/** Light changes across a tray, so a candidate is compared with this many of the nearest examples. */
+const NEIGHBOURS = 8;
+/** The most that an odd colour divides a candidate's odds by. A stray pill that the network is sure of survives it. */
+const PENALTY = 8;
+/** What being like them in both colour and size multiplies the odds by. */
+const REWARD = 2;
+const SIZE_SLACK = 0.15;
+
+/** The median of five points, so that print and highlights do not count. */
+function colourOf(photo: Photo, { x, y, size }: Candidate): number[] {
+  const samples = [
+    [0, 0],
+    [1, 0],
+    [-1, 0],
+    [0, 1],
+    [0, -1],
+  ].map(([dx, dy]) => colourAt(photo, x + (dx * size) / 6, y + (dy * size) / 6));
+  return [0, 1, 2].map((channel) => median(samples.map((sample) => sample[channel])));
+}
+
+/**
+ * Favours candidates that are like the sure pills over those that are not, such as reflections and screws.
+ * Colour is judged by how much those pills differ from one another, so on a mixed tray none is odd.
+ */
+export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candidate[] {
+  const coloured = candidates.map((candidate) => ({ candidate, colour: colourOf(photo, candidate) }));
+  const sure = coloured.filter(({ candidate }) => candidate.score >= SURE);
+  if (sure.length < FEWEST_EXAMPLES) return candidates;
+  const examples = sure.filter((_, index) => index % Math.ceil(sure.length / MOST_EXAMPLES) === 0);
+
+  const measured = coloured.map(({ candidate, colour }) => {
+    const differences = examples
+      .filter((example) => example.candidate !== candidate)
+      .map((example) => ({ colour: example.colour, apart: sizesApart(example.candidate, candidate) }))
+      .sort((a, b) => a.apart - b.apart)
+      .slice(0, NEIGHBOURS)
+      .map((example) => colourDistance(colour, example.colour) / (Math.hypot(...example.colour) + 40));
+    return { candidate, oddness: quantile(differences, 0.3) };
+  });
+  const usual =
+    0.04 +
+    quantile(
+      measured.flatMap(({ candidate, oddness }) => (candidate.score >= SURE ? oddness : [])),
+      0.9,
+    );
+  const usualSize = median(sure.map(({ candidate }) => candidate.size));
+  const overlaps = overlapTest(candidates);
+  return measured.map(({ candidate, oddness }) => {
+    const isAlike =
+      oddness < usual && Math.abs(candidate.size / usualSize - 1) < SIZE_SLACK && !overlaps(candidate);
+    const divisor = isAlike ? 1 / REWARD : PENALTY ** Math.max(0, Math.min(1, oddness / usual - 1.5));
+    return { ...candidate, score: candidate.score / (candidate.score + (1 - candidate.score) * divisor) };
+  });
+}
