@@ -4,8 +4,8 @@ import { mayBeHalfOrWhole } from './kinds.ts';
 import { overlapTest } from './overlap.ts';
 import { quantile } from './quantile.ts';
 
-const NEAR_MISS = 0.25;
-const WEAK = 0.72;
+const NEAR_MISS = 0.2;
+const WEAK = 0.75;
 
 /** How far beyond the middle half of the sizes a pill is odd. A mixed tray widens that half by itself. */
 const ODD_SIZE = 1.4;
