@@ -46,6 +46,15 @@ test('one pill that fills a third of the photo counts as one', async () => {
   expect((await count(closeUp, 'half')).detections).toMatchObject([{ kind: 'whole' }]);
 });
 
+test('an empty dish that fills the photo is not one huge pill', async () => {
+  const dish =
+    '<rect width="800" height="600" fill="#357"/><rect x="30" y="30" width="740" height="540" rx="270" fill="#ddd"/>';
+  const jpeg = await sharp(new TextEncoder().encode(`<svg width="800" height="600">${dish}</svg>`))
+    .jpeg()
+    .toBuffer();
+  expect((await count(jpeg, 'half')).detections).toEqual([]);
+});
+
 test('an empty tray has no pills', async () => {
   const { jpeg } = await trayPhoto({ seed: 3, ...small });
   expect(await count(jpeg, 'half')).toEqual({ detections: [], doubts: [], warnings: [] });
