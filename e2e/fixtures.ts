@@ -10,7 +10,7 @@ import { testPorts } from '@/dev/ports';
 import { sessionKey, userKey } from '@/lib/storageKeys';
 
 /** What a browser holds once the member has entered their code. */
-export function signedInState({ id, email, session }: TestMember) {
+function signedInState({ id, email, session }: TestMember) {
   const localStorage = [
     { name: sessionKey, value: JSON.stringify(session) },
     { name: userKey, value: JSON.stringify({ id, email }) },

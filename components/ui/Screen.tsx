@@ -27,9 +27,15 @@ export function Screen({
   );
 }
 
-/** The part of a screen that scrolls. A list takes `scrollProps` instead. */
+/** The part of a screen that scrolls. A list takes `listProps` instead. */
 export function Body(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
-  return <ScrollView {...scrollProps} {...props} />;
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.body, styles.spaced]}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
 }
 
 /** What stays in view above or below the body. */
@@ -45,13 +51,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.xs,
     paddingBottom: space.lg,
-    gap: space.md,
   },
+  spaced: { gap: space.md },
+  spacer: { paddingBottom: space.md },
   pinned: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm },
   bottom: { paddingTop: space.sm, paddingBottom: space.md },
 });
 
-export const scrollProps = {
+/** A long list counts a separator into each row's height, but not a `gap`, which makes it jump as it scrolls. */
+export const listProps = {
   contentContainerStyle: styles.body,
   keyboardShouldPersistTaps: 'handled',
-} satisfies ScrollViewProps;
+  ItemSeparatorComponent: () => <View style={styles.spacer} />,
+  ListHeaderComponentStyle: styles.spacer,
+} as const;

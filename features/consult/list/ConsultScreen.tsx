@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { Pinned, Screen, scrollProps } from '@/components/ui/Screen';
+import { Pinned, Screen, listProps } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { TopBar } from '@/components/ui/TopBar';
@@ -90,7 +90,7 @@ function Consultations({ advises, filter }: { advises: boolean; filter: (typeof 
 
   return (
     <FlatList
-      {...scrollProps}
+      {...listProps}
       data={inGroups(shown, id).flatMap((group) => [group, ...group.data])}
       // Without cards, a keyboard needs the list itself to scroll it.
       tabIndex={shown.length === 0 ? 0 : undefined}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { scrollProps } from '@/components/ui/Screen';
+import { listProps } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { useOnline } from '@/hooks/useOnline';
@@ -49,7 +49,7 @@ export function LectureList({ lectures, topic, typed, notice, onAllTopics, onRef
 
   return (
     <FlatList
-      {...scrollProps}
+      {...listProps}
       ref={list}
       testID="lectures"
       data={shown}

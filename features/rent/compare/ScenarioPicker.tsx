@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Pinned, Screen, scrollProps } from '@/components/ui/Screen';
+import { Pinned, Screen, listProps } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { comparedLetters } from '../rules/compare';
 import type { Scenario } from '../rules/scenario';
@@ -24,7 +24,7 @@ export function ScenarioPicker({ scenarios }: { scenarios: Scenario[] }) {
     <Screen>
       <TopBar back="/" title={t('rent.compare.title')} subtitle={t('rent.compare.choose')} />
       <FlatList
-        {...scrollProps}
+        {...listProps}
         data={latestFirst}
         windowSize={3}
         renderItem={({ item }) => {

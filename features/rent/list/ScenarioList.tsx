@@ -7,7 +7,7 @@ import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { Pinned, scrollProps } from '@/components/ui/Screen';
+import { Pinned, listProps } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
@@ -59,7 +59,7 @@ export function ScenarioList() {
         </Pinned>
       )}
       <FlatList
-        {...scrollProps}
+        {...listProps}
         data={shown}
         initialNumToRender={6}
         windowSize={3}
