@@ -69,6 +69,8 @@ export function Field({
           aria-disabled={input.editable === false}
           aria-describedby={note ? noteId : undefined}
           accessibilityHint={unit}
+          // react-native-web knows only this older name.
+          blurOnSubmit={input.submitBehavior === 'submit' ? false : undefined}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={maxTextScale('body')}
           // iOS number pads have no return key; this puts one in a bar above them.

@@ -39,7 +39,7 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
         rule={targetRule}
         label={t('count.target.field')}
         hint={t('count.target.hint')}
-        selectTextOnFocus
+        submitBehavior="submit"
         enterKeyHint="done"
         onSubmitEditing={save}
       />
