@@ -37,7 +37,7 @@ export const supabaseCli = (port: number, ...command: string[]) =>
   run(...command, '--workdir', workdir(port), ...(isLightBuild() ? ['--port', String(port)] : []));
 
 /** Starts a copy of supabase/ with its own name and ports, and applies the migrations. */
-export function startSupabase(port: number, { empty }: { empty: boolean }) {
+export async function startSupabase(port: number, { empty }: { empty: boolean }) {
   const copy = `${workdir(port)}/supabase`;
   rmSync(copy, { recursive: true, force: true });
   cpSync('supabase', copy, { recursive: true });
@@ -53,6 +53,8 @@ export function startSupabase(port: number, { empty }: { empty: boolean }) {
     ...JSON.parse(supabaseCli(port, 'status', '-o', 'json')),
     mailLog: /^Log.*: (.+)$/m.exec(supabaseCli(port, 'status'))?.[1],
   });
+  // The light build sets up its roles on the first request, and fails when several are the first.
+  await fetch(`${stack.API_URL}/rest/v1/profiles`, { headers: { apikey: stack.ANON_KEY } });
   return { stack, stop: () => void supabaseCli(port, 'stop') };
 }
 

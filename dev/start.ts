@@ -10,7 +10,7 @@ import { addTestLogins } from './testLogins';
 
 async function startLocalBackend() {
   console.log('No Supabase is set in .env, so a local one is starting.');
-  const { stack, stop } = startSupabase(startPorts.api, { empty: false });
+  const { stack, stop } = await startSupabase(startPorts.api, { empty: false });
   process.on('exit', stop);
   adoptStack(stack);
   console.log(`Database console: psql ${stack.DB_URL}`);

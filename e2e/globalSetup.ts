@@ -5,7 +5,7 @@ import startTestStack from '@/dev/testStack';
 
 /** Browser tests run on one release build, against the tests' own Supabase. */
 export default async function globalSetup() {
-  process.on('exit', startTestStack());
+  process.on('exit', await startTestStack());
   const web = await serve(exportApp('web', `.cache/web-${testPorts.web}`), testPorts.web, { single: true });
   return web.stop;
 }

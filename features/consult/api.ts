@@ -19,7 +19,7 @@ async function insertOnce(client: SupabaseClient, table: string, row: { id: stri
     await request(client, z.unknown(), () => client.from(table).insert(row));
     return true;
   } catch (error) {
-    if (hasCode(error, '23505')) return false;
+    if (hasCode(error, '23505') && error.message.includes(`${table}_pkey`)) return false;
     throw error;
   }
 }
