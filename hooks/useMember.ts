@@ -9,3 +9,14 @@ export function useMember() {
   if (!member) throw new Error('useMember needs a signed-in user.');
   return member;
 }
+
+/** Makes a hook for a value that lives in memory for one member's session, so the next account never sees it. */
+export function perMember<Value>(create: (member: Member) => Value) {
+  const values = new WeakMap<Member, Value>();
+  return function useValue() {
+    const member = useMember();
+    const value = values.get(member) ?? create(member);
+    values.set(member, value);
+    return value;
+  };
+}

@@ -1,21 +1,13 @@
-import { createStore, useStore, type StoreApi } from 'zustand';
-import { useMember } from '@/hooks/useMember';
-import type { Member } from '@/store/session';
+import { createStore, useStore } from 'zustand';
+import { perMember } from '@/hooks/useMember';
 import { changeShown, noJob, type Job } from './rules/job';
 import type { Tray } from './rules/tray';
 
-// A count lives in memory for as long as its member's session, so the next account never sees it.
-const stores = new WeakMap<Member, StoreApi<Job>>();
+const useJobStore = perMember(() => createStore(() => noJob));
 
-function storeOf(member: Member) {
-  const store = stores.get(member) ?? createStore(() => noJob);
-  stores.set(member, store);
-  return store;
-}
+export const useJob = <Part>(select: (job: Job) => Part) => useStore(useJobStore(), select);
 
-export const useJob = <Part>(select: (job: Job) => Part) => useStore(storeOf(useMember()), select);
-
-export const useSetJob = () => storeOf(useMember()).setState;
+export const useSetJob = () => useJobStore().setState;
 
 /** Changes the tray on screen, as it is at that moment: two quick taps both count. */
 export function useChangeTray() {
