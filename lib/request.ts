@@ -22,10 +22,21 @@ export const hasCode = (error: unknown, code: string): error is RequestError =>
 export const isRefusal = (error: unknown) =>
   error instanceof RequestError && error.status !== 0 && error.status !== 401;
 
-/** Runs a query and parses its reply. A stale token is refreshed, and the query sent once more. */
+export const isForeignKeyViolation = (error: unknown) => hasCode(error, '23503');
+
+/** Makes a call. If its token was stale, the token is refreshed and the call made once more. */
+export async function withFreshToken<Reply>(
+  client: SupabaseClient,
+  send: () => PromiseLike<Reply>,
+  statusOf: (reply: Reply) => number | undefined,
+) {
+  const reply = await send();
+  return statusOf(reply) === 401 && !(await client.auth.refreshSession()).error ? send() : reply;
+}
+
+/** Runs a query and parses its reply. */
 export async function request<Reply>(client: SupabaseClient, schema: ZodType<Reply>, query: () => Query) {
-  let reply = await query();
-  if (reply.status === 401 && !(await client.auth.refreshSession()).error) reply = await query();
+  const reply = await withFreshToken(client, query, ({ status }) => status);
   if (reply.error) throw new RequestError(reply.error, reply.status);
   return schema.parse(reply.data);
 }

@@ -1,6 +1,6 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
 import { z, type ZodObject } from 'zod';
-import { hasCode, nilId, request, requestAll } from '@/lib/request';
+import { hasCode, isForeignKeyViolation, nilId, request, requestAll } from '@/lib/request';
 import { messageSchema, newsSchema, summarySchema, threadSchema } from './rules/consultation';
 import type { Refusal } from './rules/outgoing';
 import type { Question } from './rules/question';
@@ -81,7 +81,7 @@ export async function fetchOlder(client: SupabaseClient, id: string, before: num
 export const insertConsultation = (client: SupabaseClient, row: Question & { id: string; user_id: string }) =>
   insertOnce(client, 'consultations', row);
 
-export const isScenarioMissing = (error: unknown) => hasCode(error, '23503');
+export const isScenarioMissing = isForeignKeyViolation;
 
 type MessageRow = { id: string; consultation_id: string; sender_id: string; body: string };
 

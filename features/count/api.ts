@@ -1,4 +1,5 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
+import { withFreshToken } from '@/lib/request';
 import { COUNT_ERROR_STATUS, COUNT_FUNCTION } from '@/supabase/functions/count-pills/contract';
 import { replySchema } from './rules/reply';
 import type { Shot } from './rules/tray';
@@ -28,8 +29,7 @@ type CountRequest = Pick<Shot, 'jpeg' | 'mode'>;
 async function ask(client: SupabaseClient, { jpeg, mode }: CountRequest, signal: AbortSignal) {
   const send = () =>
     client.functions.invoke<unknown>(`${COUNT_FUNCTION}?mode=${mode}`, { body: jpeg, signal });
-  let sent = await send();
-  if (sent.response?.status === 401 && !(await client.auth.refreshSession()).error) sent = await send();
+  const sent = await withFreshToken(client, send, ({ response }) => response?.status);
   if (!sent.response) throw new CountError('unreachable');
   const reply = replySchema.safeParse(sent.data);
   if (!reply.success) throw new CountError(failures[sent.response.status] ?? 'server');

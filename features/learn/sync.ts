@@ -1,13 +1,11 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
 import type { Collection } from '@/lib/deviceRecords';
-import { hasCode, isRefusal } from '@/lib/request';
+import { isForeignKeyViolation, isRefusal } from '@/lib/request';
 import { sendStamped, stampAfter } from '@/lib/stamps';
 import { fetchProgress, upsertProgress } from './api';
 import { withServerRow, type Progress, type ProgressRow } from './rules/progress';
 
 type Held = Collection<Progress>;
-
-const foreignKeyViolation = '23503';
 
 /** Progress goes to the device first, as pending. */
 export function saveProgress(held: Held, row: Omit<ProgressRow, 'updated_at'>) {
@@ -32,7 +30,7 @@ export async function uploadProgress(client: SupabaseClient, held: Held) {
       await uploadLecture(client, held, lecture_id);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      if (hasCode(error, foreignKeyViolation)) await held.remove(lecture_id);
+      if (isForeignKeyViolation(error)) await held.remove(lecture_id);
     }
   }
 }
