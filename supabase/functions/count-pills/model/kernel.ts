@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { kernelBase64 } from './kernel.generated.ts';
 
-/** training/kernel/kernel.as.ts explains the arguments. Addresses are offsets into `memory`. */
+/** The sources in training/kernel explain the arguments. Addresses are offsets into `memory`. */
 interface Kernel {
   memory: WebAssembly.Memory;
   convolveRow(
@@ -18,6 +18,24 @@ interface Kernel {
     target: number,
     width: number,
     outputs: number,
+    scratch: number,
+  ): void;
+  transformFilters(from: number, to: number, inputs: number, outputs: number): void;
+  convolveTwoRows(
+    source: number,
+    sourceRowBytes: number,
+    inputs: number,
+    filters: number,
+    shift: number,
+    least: number,
+    addend: number,
+    nextAddend: number,
+    addendShift: number,
+    target: number,
+    nextTarget: number,
+    width: number,
+    outputs: number,
+    scratch: number,
   ): void;
   resampleRow(
     source: number,

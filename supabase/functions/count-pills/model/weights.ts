@@ -14,7 +14,8 @@ export interface Layer {
   filters: string;
 }
 
-export type Output = 'heat' | 'dx' | 'dy' | 'logW' | 'logH' | 'logSize' | 'whole' | 'half' | 'capsule';
+export type Output =
+  'heat' | 'dx' | 'dy' | 'logW' | 'logH' | 'logSize' | 'whole' | 'half' | 'capsule' | 'covered';
 
 export interface Weights {
   /** What each channel of the last map means. */
