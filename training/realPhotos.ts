@@ -50,7 +50,8 @@ export async function mosaic(
   const square: Photo = { width: side, height: side, rgb: new Uint8Array(side * side * 3), pills: [] };
   for (let top = 0, rowHeight = 0; top < side; top += rowHeight, rowHeight = 0) {
     for (let left = 0; left < side;) {
-      const source = random.pick(photos);
+      // Most photos show one pill, so the fuller of two is taken.
+      const [source] = times(2, () => random.pick(photos)).sort((a, b) => b.pills.length - a.pills.length);
       const photo = await zoomed(source, Math.min(2.5, pillPixels / pillPixelsOf(source)));
       const [width, height] = [Math.min(photo.width, side - left), Math.min(photo.height, side - top)];
       const [fromX, fromY] = [random.int(0, photo.width - width), random.int(0, photo.height - height)];
@@ -92,11 +93,12 @@ const BUSY = 35;
 /** Real hands and desks with their pills painted out, as grounds for rendered pills. */
 export async function backdropsFrom(photos: Photo[]): Promise<((random: Random) => Material)[]> {
   const backdrops = [];
-  for (const source of photos.filter(({ pills }) => pills.length < 10)) {
+  for (const source of photos) {
     const photo = await zoomed(source, 0.6);
     const { width, height, rgb } = photo;
-    const mean = rgb.reduce((sum, level) => sum + level, 0) / rgb.length;
-    if (rgb.reduce((sum, level) => sum + (level - mean) ** 2, 0) / rgb.length < BUSY ** 2) continue;
+    const some = times(5000, (index) => rgb[Math.floor((index * rgb.length) / 5003)]);
+    const mean = some.reduce((sum, level) => sum + level, 0) / some.length;
+    if (some.reduce((sum, level) => sum + (level - mean) ** 2, 0) / some.length < BUSY ** 2) continue;
     const [red, green, blue] = times(3, (channel) => {
       const plane = Plane.from(width, height, (x, y) => (rgb[(y * width + x) * 3 + channel] / 255) ** GAMMA);
       for (const pill of photo.pills) erase(plane, pill);

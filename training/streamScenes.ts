@@ -12,29 +12,38 @@ import record from './sceneRecord.json';
 import { toSharp } from './toSharp';
 
 const { side, maxPills, fields } = record;
-const REAL_SHARE = 0.14;
-const CLUTTERED_SHARE = 0.15;
+const REAL_SHARE = 0.13;
 /** A pill with more of it covered cannot be seen, and asking for it would teach guessing. */
 const HIDDEN = 0.85;
 
 /** Mostly the size that the counter rescales pills to, and otherwise any size that its first look may meet. */
 function anyPillPixels(random: Random): number {
-  const [low, high] = { tiny: [7, 20], usual: [20, 38], large: [38, 130] }[
-    random.weighted({ tiny: 10, usual: 74, large: 16 })
+  const [low, high] = { tiny: [8, 21], usual: [21, 42], large: [42, 130] }[
+    random.weighted({ tiny: 9, usual: 80, large: 11 })
   ];
   return random.scale(low, high);
 }
 
-function anyBrief(random: Random, pillPixels: number): SceneBrief {
+function anyBrief(random: Random, usualPixels: number): SceneBrief {
+  const setting = random.weighted({ any: 46, tidy: 8, heaped: 7, strewn: 20, cluttered: 19 });
+  const cluttered = setting === 'cluttered';
+  const empty = random.chance(cluttered ? 0.5 : 0.07);
+  // With no pill to go by, the counter zooms until a letter or a screw is the size of one. Beyond this
+  // range, so are bottle caps and crumbs, and refusing those would teach it to refuse a lone tablet.
+  const pillPixels = empty ? random.scale(17, 110) : usualPixels;
   const room = (side / pillPixels) ** 2;
-  const cluttered = random.chance(CLUTTERED_SHARE);
-  const filled = random.chance(cluttered ? 0 : 0.5) ? random.range(0.25, 0.95) : random.scale(0.008, 0.3);
+  const crowded = random.chance({ any: 0.55, tidy: 0.55, heaped: 1, strewn: 0, cluttered: 0 }[setting]);
+  const filled = crowded ? random.range(0.25, 0.95) : random.scale(0.015, setting === 'strewn' ? 0.12 : 0.3);
   return {
     frame: { width: side, height: side, pillPixels },
-    contents: random.weighted({ tablets: 31, halves: 23, capsules: 26, mixed: 20 }),
-    setting: cluttered ? 'cluttered' : 'any',
-    count: random.chance(cluttered ? 0.45 : 0.05) ? 0 : Math.min(maxPills, Math.ceil(room * filled)),
-    whole: random.chance(pillPixels < 20 ? 0.6 : 0.12),
+    contents: random.weighted(
+      setting === 'any' || setting === 'tidy'
+        ? { tablets: 22, halves: 46, capsules: 20, mixed: 12 }
+        : { tablets: 45, halves: 17, capsules: 18, mixed: 20 },
+    ),
+    setting,
+    count: empty ? 0 : Math.min(maxPills, Math.ceil(room * filled)),
+    whole: random.chance(pillPixels < 20 ? 0.6 : 0.2),
   };
 }
 
@@ -49,7 +58,7 @@ function labelTable(pills: (Box | PillLabel)[]): Uint8Array {
       const [xx, xy, yy] = 'kind' in pill ? pill.ellipse : [inscribed, 0, inscribed];
       const known = 'kind' in pill && {
         size: pill.size,
-
+        covered: pill.covered,
         kind: PILL_KINDS.indexOf(pill.kind),
       };
       const values: Record<string, number> = { x, y, w, h, xx, xy, yy, ...known };

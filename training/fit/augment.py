@@ -19,15 +19,15 @@ def chance(like: Tensor, probability: float) -> Tensor:
     return (uniform(like, 0, 1) < probability).float()
 
 
-def crop(pictures: Tensor, labels: Tensor, size: int) -> tuple[Tensor, Tensor]:
-    """Half of the crops keep to whole pixels, since resampling softens and real input is often sharp."""
+def crop(pictures: Tensor, labels: Tensor, aims: Tensor, size: int) -> tuple[Tensor, Tensor, Tensor]:
+    """Crops that hold `aims`, their labels, and where in its scene each of their pixels came from.
+
+    Half of the crops keep to whole pixels, since resampling softens and real input is often sharp.
+    """
     resampled = chance(pictures, 0.5)
     zoom = torch.exp(resampled * (uniform(pictures, -0.14, 0.14) + uniform(pictures, -0.08, 0.08, 2)))
     slack = (SIDE - size * zoom) / 2
-    # Most crops are drawn to a pill, since bare ground has less to teach.
-    chosen = (uniform(pictures, 0, 0.999)[:, 0] * (columns(labels)["w"] > 0).sum(1)[:, None, None]).long()
-    to_pill = (labels[..., :2].gather(1, chosen.expand(-1, 1, 2)) - SIDE / 2).view(-1, 2, 1, 1)
-    shift = torch.lerp(slack * uniform(pictures, -1, 1, 2), to_pill, 0.6 * chance(pictures, 0.6))
+    shift = aims[..., None, None] - SIDE / 2 + (size / 2 - 44) * uniform(pictures, -1, 1, 2)
     middle = (SIDE / 2 + shift.clamp(-slack, slack).trunc())[..., 0]
     step = (zoom * torch.where(uniform(pictures, 0, 1, 2) < 0.5, -1, 1))[..., 0]
     turned = chance(pictures, 0.5)[:, 0, 0] > 0
@@ -51,7 +51,7 @@ def crop(pictures: Tensor, labels: Tensor, size: int) -> tuple[Tensor, Tensor]:
             torch.where(turned, pill[other], pill[one]),
             torch.where(turned, pill[one], pill[other]),
         )
-    return crops, torch.stack([pill[field] for field in FIELDS], -1)
+    return crops, torch.stack([pill[field] for field in FIELDS], -1), (grid + 1) * (SIDE / 2)
 
 
 def refocus(crops: Tensor, labels: Tensor) -> Tensor:
@@ -59,8 +59,8 @@ def refocus(crops: Tensor, labels: Tensor) -> Tensor:
     chosen, rest = crops.chunk(2)
     # Small pills would vanish under the blur that large ones can take.
     smallness = (columns(labels[: len(chosen)])["w"].amax(1) / UNIT_PIXELS).clamp(0.2, 1).view(-1, 1, 1, 1)
-    defocus = smallness * (uniform(chosen, 0, 0.9) + chance(chosen, 0.14) * uniform(chosen, 0, 2.8))
-    shake = smallness * chance(chosen, 0.08) * uniform(chosen, 0, 11)
+    defocus = smallness * (uniform(chosen, 0, 0.9) + chance(chosen, 0.1) * uniform(chosen, 0, 2.2))
+    shake = smallness * chance(chosen, 0.06) * uniform(chosen, 0, 9)
     bearing = uniform(chosen, 0, math.pi)
     sharpening = chance(chosen, 0.5) * uniform(chosen, 0, 1.3) * (defocus < 0.9)
 
@@ -76,13 +76,17 @@ def refocus(crops: Tensor, labels: Tensor) -> Tensor:
 
 def recolour(crops: Tensor) -> Tensor:
     """Gives whole grey levels of 0 to 255."""
-    crops = torch.lerp(crops, crops.flip(1), chance(crops, 0.12))
-    crops = torch.lerp(crops, crops.roll(1, 1), chance(crops, 0.2) * uniform(crops, 0, 1))
-    grey = 0.3 * crops[:, :1] + 0.59 * crops[:, 1:2] + 0.11 * crops[:, 2:]
-    crops = grey + (crops - grey) * uniform(crops, 0.6, 1.35) * chance(crops, 0.94)
-    crops = crops.clamp(1e-4, 1) ** torch.exp(uniform(crops, -0.3, 0.35))
-    crops = crops * torch.exp(uniform(crops, -0.25, 0.2) + uniform(crops, -0.06, 0.06, 3))
-    haze = chance(crops, 0.2) * uniform(crops, 0, 0.55)
-    crops = crops * (1 - haze) + haze * uniform(crops, 0, 0.7)
-    grain = torch.randn_like(grey) + torch.randn_like(crops) * uniform(crops, 0, 0.7)
-    return ((crops + grain * 0.025 * uniform(crops, 0, 1) ** 5).clamp(0, 1) * 255).round()
+    # Hue and saturation are worked out on the three primaries, and applied to the pixels in one product.
+    mixing = torch.eye(3, device=crops.device).expand(len(crops), 3, 3)[..., None]
+    mixing = torch.lerp(mixing, mixing.flip(1), chance(crops, 0.12))
+    mixing = torch.lerp(mixing, mixing.roll(1, 1), chance(crops, 0.2) * uniform(crops, 0, 1))
+    grey = 0.3 * mixing[:, :1] + 0.59 * mixing[:, 1:2] + 0.11 * mixing[:, 2:]
+    mixing = grey + (mixing - grey) * uniform(crops, 0.6, 1.35) * chance(crops, 0.94)
+    crops = (mixing[..., 0] @ crops.flatten(2)).view_as(crops)
+
+    crops.clamp_(1e-4, 1).log_().mul_(torch.exp(uniform(crops, -0.3, 0.35))).exp_()
+    gain = torch.exp(uniform(crops, -0.2, 0.2) + uniform(crops, -0.06, 0.06, 3))
+    haze = chance(crops, 0.12) * uniform(crops, 0, 0.5)
+    crops.mul_(gain * (1 - haze)).add_(haze * uniform(crops, 0, 0.7))
+    grain = torch.randn_like(crops[:1, :1]) + torch.randn_like(crops[:1]) * 0.7 * torch.rand(())
+    return crops.addcmul_(grain, 0.02 * uniform(crops, 0, 1) ** 5).clamp_(0, 1).mul_(255).round_()

@@ -1,18 +1,19 @@
 """A centre-point network made of one operation, the only one that the WebAssembly kernel has."""
 
 from dataclasses import dataclass
+from functools import reduce
 
 import torch
-from torch import Tensor, nn
+from torch import Tensor
 from torch.nn import functional
 
 STRIDE = 4
-OUTPUTS = ("heat", "dx", "dy", "logW", "logH", "logSize", "whole", "half", "capsule")
+OUTPUTS = ("heat", "dx", "dy", "logW", "logH", "logSize", "whole", "half", "capsule", "heaped")
 # Lengths come out as logarithms of their ratio to this many pixels, so that they start near zero.
 UNIT_PIXELS = 28
-# The kernel keeps activations in 16 bits, this many of them after the point.
-FRACTION_BITS = 9
-CEILING = 2.0 ** (15 - FRACTION_BITS)
+# The kernel keeps activations in 16 bits, this many of them after the point. Winograd's method adds
+# four activations together, and the largest come to about 30.
+FRACTION_BITS = 8
 
 
 @dataclass(frozen=True)
@@ -58,54 +59,37 @@ def architecture() -> list[Layer]:
     return layers
 
 
-class Convolution(nn.Module):
-    """Filters are rows of a matrix, laid out as the kernel reads them: by row, column, then channel."""
+LAYERS = architecture()
+# Each layer's filters, then its biases. A filter is a row, laid out as the kernel reads it: by row,
+# column, then channel.
+Weights = list[Tensor]
 
-    def __init__(self, layer: Layer, normalised: bool) -> None:
-        super().__init__()
-        self.layer = layer
-        filters = functional.normalize(torch.randn(layer.outputs, layer.size**2 * layer.inputs))
-        self.filters = nn.Parameter(filters if normalised else filters * 0.1)
-        self.bias = nn.Parameter(torch.zeros(layer.outputs), requires_grad=not normalised)
-        self.norm = nn.BatchNorm2d(layer.outputs, momentum=0.02) if normalised else None
 
-    def convolve(self, source: Tensor) -> Tensor:
-        layer = self.layer
-        weight = self.filters.view(layer.outputs, layer.size, layer.size, layer.inputs).permute(0, 3, 1, 2)
-        return functional.conv2d(source, weight, None, layer.stride, layer.size // 2)
+def convolve(layer: Layer, source: Tensor, filters: Tensor, biases: Tensor | None = None) -> Tensor:
+    weight = filters.view(layer.outputs, layer.size, layer.size, layer.inputs).permute(0, 3, 1, 2)
+    return functional.conv2d(source, weight, biases, layer.stride, layer.size // 2)
 
-    def forward(self, maps: list[Tensor]) -> Tensor:
-        result = self.convolve(maps[self.layer.source])
-        result = result + self.bias[:, None, None] if self.norm is None else self.norm(result)
-        if self.layer.addend is not None:
-            addend = maps[self.layer.addend]
-            same_size = addend.shape == result.shape
-            result = result + (
-                addend if same_size else functional.interpolate(addend, scale_factor=2).to(result.dtype)
-            )
-        return functional.hardtanh(result, 0, CEILING) if self.layer.relu else result
+
+def next_map(layer: Layer, maps: list[Tensor], filters: Tensor, biases: Tensor) -> Tensor:
+    result = convolve(layer, maps[layer.source], filters, biases)
+    if layer.addend is not None:
+        addend = maps[layer.addend]
+        result += addend if addend.shape == result.shape else functional.interpolate(addend, scale_factor=2)
+    return result.relu_() if layer.relu else result
 
 
 def from_levels(levels: Tensor) -> Tensor:
     """The network's input for levels of 0 to 255: the colours, and a channel that makes faint edges plain."""
     light = levels.sum(1, keepdim=True)
     padded = functional.pad(light, (3, 3, 3, 3), mode="replicate")
-    around = padded.unfold(2, 7, 1).mean(-1).unfold(3, 7, 1).mean(-1)
+    rows = padded.unfold(2, 7, 1).unbind(-1)
+    around = reduce(torch.add, reduce(torch.add, rows).unfold(3, 7, 1).unbind(-1)) / 49
     relief = 3 * (light - around) / ((light - around).abs() + 8 + around / 25)
     return torch.cat(((levels - 128) / 64, relief), 1).contiguous(memory_format=torch.channels_last)
 
 
-class Network(nn.Module):
-    def __init__(self) -> None:
-        super().__init__()
-        layers = architecture()
-        self.convolutions = [Convolution(layer, layer is not layers[-1]) for layer in layers]
-        self.registered = nn.ModuleList(self.convolutions)
-        # Most cells hold no pill.
-        self.convolutions[-1].bias.data[OUTPUTS.index("heat")] = -3
-
-    def forward(self, levels: Tensor) -> Tensor:
-        maps = [from_levels(levels)]
-        for convolution in self.registered:
-            maps.append(convolution(maps))
-        return maps[-1].float()
+def run(weights: Weights, levels: Tensor) -> Tensor:
+    maps = [from_levels(levels)]
+    for layer, filters, biases in zip(LAYERS, weights[::2], weights[1::2], strict=True):
+        maps.append(next_map(layer, maps, filters, biases))
+    return maps[-1].float()

@@ -28,8 +28,6 @@ class Pool:
         self.pictures = torch.empty((capacity, SIDE, SIDE, 3), dtype=torch.uint8, device=device)
         self.labels = torch.empty((capacity, MAX_PILLS, len(FIELDS)), device=device)
         self.received = 0
-        # A tensor, so that a recorded CUDA graph sees it grow.
-        self.filled = torch.zeros((), device=device)
         self.arrivals: queue.Queue[bytes] = queue.Queue()
         self.renderers = [
             subprocess.Popen(command, stdout=subprocess.PIPE, pipesize=2**20) for command in commands
@@ -43,7 +41,9 @@ class Pool:
             self.arrivals.put(record)
         self.arrivals.put(b"")
 
-    def take_arrivals(self, at_least: int = 0) -> None:
+    def take_arrivals(self, at_least: int = 0) -> Tensor:
+        """Returns the places that have a new scene."""
+        first = self.received
         waiting = max(self.arrivals.qsize(), at_least)
         while waiting > 0:
             start = self.received % len(self.pictures)
@@ -59,12 +59,7 @@ class Pool:
             )
             self.received += count
             waiting -= count
-        self.filled.fill_(min(self.received, len(self.pictures)))
-
-    def sample(self, count: int) -> tuple[Tensor, Tensor]:
-        shares = torch.rand(count, device=self.filled.device)
-        chosen = (shares * (self.filled - 0.5)).long()
-        return self.pictures[chosen], self.labels[chosen]
+        return torch.arange(first, self.received, device=self.labels.device) % len(self.pictures)
 
     def close(self) -> None:
         for renderer in self.renderers:

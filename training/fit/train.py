@@ -5,29 +5,35 @@ import itertools
 import os
 import shlex
 import time
-from collections.abc import Callable
+from collections import deque
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from pathlib import Path
 
 import torch
 from torch import Tensor
 
-import weights
+import weights as files
 from augment import crop, recolour, refocus
-from loss import losses, nearest_pills
-from network import STRIDE, Network
+from lessons import Lessons
+from loss import judge
+from network import STRIDE, Weights, run
 from optimiser import Optimiser
 from pool import RECORD, Pool
+from start import mean_inputs, random_weights
 
 ON_GPU = torch.cuda.is_available()
-STEPS_BETWEEN_CHECKS = 20 if ON_GPU else 2
-# A CPU's batches are small, so some hold more and smaller crops. A network that sees only small crops
-# comes to rely on their borders, and loses confidence on whole photos.
+CORES = os.cpu_count() or 1
+# Small crops hold more mistakes for their cost. But a network that sees no others comes to rely on their
+# borders, and loses confidence on whole photos.
 FULL_CROP = 256
-CROPS = (FULL_CROP,) if ON_GPU else (FULL_CROP, 160, 224, 128, 192)
-# Shares of the training time.
-WARM_UP = 0.02
-SETTLING = 0.12
+CROPS = (FULL_CROP, 128, 160, 128, 192, 160)
+BATCHES_IN_A_STEP = 1 if ON_GPU else 3
+# A share of the training time.
+WARM_UP = 0.01
+# What is saved is a running mean of about this many steps' weights.
+AVERAGED_STEPS = 300
+REPORT_SECONDS = 120
 SEEDS_PER_RENDERER = 1_000_000
 
 
@@ -35,70 +41,90 @@ def arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--seconds", type=float, required=True, help="wall-clock time, set-up included")
     parser.add_argument(
-        "--round", type=int, required=True, choices=range(1, 21), help="picks the scenes' seeds"
+        "--round", type=int, required=True, choices=range(1, 41), help="picks the scenes' seeds"
     )
     parser.add_argument("--photos", help="a folder of labelled real photos to mix in")
-    parser.add_argument("--fresh", action="store_true", help="start from noise, not the committed weights")
-    parser.add_argument("--rate", type=float, default=0.005)
-    parser.add_argument("--batch", type=int, default=128 if ON_GPU else 7, help="in full crops")
+    parser.add_argument("--fresh", action="store_true", help="start from noise, not the saved weights")
+    parser.add_argument("--rate", type=float, default=0.003)
+    parser.add_argument("--batch", type=int, default=128 if ON_GPU else 4, help="in full crops")
     parser.add_argument(
         "--pool", type=int, default=120_000 if ON_GPU else 10_000, help="scenes kept, 0.3 MB each"
     )
-    parser.add_argument("--renderers", type=int, default=max(1, (os.cpu_count() or 1) - 1))
+    parser.add_argument("--threads", type=int, default=1 if ON_GPU else CORES)
+    parser.add_argument("--renderers", type=int, default=max(1, CORES - 2 if ON_GPU else CORES // 4))
     parser.add_argument("--renderer", default="node --import tsx training/streamScenes.ts")
-    parser.add_argument("--out", type=Path, default=weights.MODEL_FOLDER)
+    parser.add_argument("--folder", type=Path, default=files.MODEL_FOLDER, help="where the weights are")
     return parser.parse_args()
 
 
-def recorded(step: Callable[[], None]) -> Callable[[], None]:
-    """Launching a network this small takes longer than running it, so a step is one CUDA graph."""
-    torch.cuda.synchronize()
-    with torch.cuda.stream(torch.cuda.Stream()):
-        for _ in range(3):
-            step()
-    torch.cuda.synchronize()
-    graph = torch.cuda.CUDAGraph()
-    with torch.cuda.graph(graph):
-        step()
-    return graph.replay
+def study(optimiser: Optimiser, lessons: Lessons, size: int, batch: int) -> tuple[Weights, Tensor]:
+    """One batch's gradients, and a tally of its unseen scenes: pills, then each sort of mistake."""
+    scenes, aims, unseen = lessons.choose(batch * FULL_CROP**2 // size**2)
+    crops, labels, places = crop(lessons.pool.pictures[scenes], lessons.pool.labels[scenes], aims, size)
+    levels = recolour(refocus(crops, labels))
+    weights = [each.detach().requires_grad_() for each in optimiser.weights]
+    with torch.autocast("cuda", torch.bfloat16, enabled=ON_GPU):
+        output = run(weights, levels)
+    loss, mistakes, pills, promise = judge(output, labels)
+    lessons.note(scenes, places[:, ::STRIDE, ::STRIDE].flatten(1, 2), mistakes.amax(1) * promise)
+    tally = torch.cat((pills[unseen].sum()[None], (mistakes[unseen] > 0.5).sum((0, 2))))
+    return list(torch.autograd.grad(loss, weights)), tally
 
 
-def training_step(
-    network: Network, optimiser: Optimiser, pool: Pool, batch: int, errors: Tensor
-) -> Callable[[], None]:
-    """Each call trains on one batch and moves `errors` towards that batch's."""
-    # On a CPU, compiling speeds up only the search for the nearest pills.
-    fused_nearest_pills = torch.compile(nearest_pills, dynamic=False)
-    fused_crop = torch.compile(crop, disable=not ON_GPU)
-    fused_recolour = torch.compile(recolour, disable=not ON_GPU)
+def starting_point(lessons: Lessons, folder: Path | None) -> Optimiser:
+    scenes, aims, _ = lessons.choose(96)
+    levels = recolour(crop(lessons.pool.pictures[scenes], lessons.pool.labels[scenes], aims, 192)[0])
+    weights = [each.to(levels.device) for each in files.load(folder)] if folder else random_weights(levels)
+    return Optimiser(weights, mean_inputs(weights, levels))
 
-    @torch.compile(disable=not ON_GPU)
-    def judge(levels: Tensor, owners: Tensor) -> Tensor:
-        with torch.autocast("cuda", torch.bfloat16, enabled=ON_GPU):
-            output = network(levels)
-        return losses(output, owners)
 
-    sizes = itertools.cycle(CROPS)
+def train(options: argparse.Namespace, pool: Pool, threads: ThreadPoolExecutor, deadline: float) -> Weights:
+    lessons = Lessons(pool)
+    lessons.welcome(pool.take_arrivals(at_least=128))
+    optimiser = starting_point(lessons, None if options.fresh else options.folder)
+    averaged = [each.detach().clone() for each in optimiser.weights]
 
-    def step() -> None:
-        size = next(sizes)
-        crops, labels = fused_crop(*pool.sample(batch * FULL_CROP**2 // size**2), size)
-        crops = refocus(crops, labels)
-        parts = judge(fused_recolour(crops), fused_nearest_pills(labels, size // STRIDE))
-        parts.sum().backward()
-        optimiser.step()
-        errors.lerp_(parts.detach(), 0.03)
-
-    return recorded(step) if ON_GPU else step
+    # Batches run ahead on weights that may be a step old, so that no core waits for another.
+    batches = (
+        threads.submit(study, optimiser, lessons, size, options.batch) for size in itertools.cycle(CROPS)
+    )
+    pending = deque(itertools.islice(batches, options.threads + 1))
+    start = reported = time.monotonic()
+    steps, tally = 0, pool.labels.new_zeros(4)
+    while (now := time.monotonic()) < deadline:
+        lessons.welcome(pool.take_arrivals())
+        finished = []
+        for _ in range(BATCHES_IN_A_STEP):
+            pending.append(next(batches))
+            gradients, counts = pending.popleft().result()
+            finished.append(gradients)
+            tally += counts
+        progress = (now - start) / (deadline - start)
+        rate = options.rate * min(progress / WARM_UP, 1 - progress)
+        optimiser.step([torch.stack(each).mean(0) for each in zip(*finished, strict=True)], rate)
+        for mean, latest in zip(averaged, optimiser.weights, strict=True):
+            mean.lerp_(latest.detach(), 1 / AVERAGED_STEPS)
+        steps += 1
+        if now > reported + REPORT_SECONDS:
+            missed, invented, mistaken = (1000 * tally[1:] / tally[0]).tolist()
+            print(
+                f"{deadline - now:.0f} s left, {steps} steps, {pool.received} scenes. In 1,000 unseen pills:",
+                f"{missed:.1f} missed, {invented:.1f} invented, {mistaken:.1f} of the wrong kind.",
+                flush=True,
+            )
+            files.save(averaged, options.folder)
+            reported, tally = now, torch.zeros_like(tally)
+    print(f"Trained for {steps} steps on {pool.received} scenes.")
+    return averaged
 
 
 def main() -> None:
     options = arguments()
     deadline = time.monotonic() + options.seconds
-    device = torch.device("cuda" if ON_GPU else "cpu")
     torch.manual_seed(options.round)
     torch.backends.cudnn.benchmark = True
-    torch.set_float32_matmul_precision("high")
+    # The maps are too small to share out well, so each thread takes batches of its own.
+    torch.set_num_threads(1)
 
     first_seed = RECORD["firstTrainingSeed"] * options.round
     photos = [options.photos] if options.photos else []
@@ -106,36 +132,13 @@ def main() -> None:
         [*shlex.split(options.renderer), str(first_seed + index * SEEDS_PER_RENDERER), *photos]
         for index in range(options.renderers)
     ]
-    with closing(Pool(options.pool, device, commands)) as pool:
-        network = Network().to(device)
-        pool.take_arrivals(at_least=128)
-        if not options.fresh:
-            weights.resume(network, recolour(crop(*pool.sample(128), FULL_CROP)[0]))
-        optimiser = Optimiser(network, device)
-        errors = torch.zeros(3, device=device)
-        step = training_step(network, optimiser, pool, options.batch, errors)
-
-        start, steps, reports = time.monotonic(), 0, 0
-        while (now := time.monotonic()) < deadline:
-            progress = (now - start) / (deadline - start)
-            pool.take_arrivals()
-            # A CPU's small batches have noisy statistics, so it ends on the fixed ones that counting uses.
-            network.train(ON_GPU or progress < 1 - SETTLING)
-            optimiser.set_rate(options.rate * min(progress / WARM_UP, 1 - progress))
-            for _ in range(STEPS_BETWEEN_CHECKS):
-                step()
-            steps += STEPS_BETWEEN_CHECKS
-            if progress * 20 >= reports:
-                reports += 1
-                figures = " ".join(f"{error:.4f}" for error in errors.tolist())
-                print(
-                    f"{deadline - now:.0f} s left, {steps} steps, {pool.received} scenes: {figures}",
-                    flush=True,
-                )
-                weights.save(network, options.out)
-    weights.save(network, options.out)
-    weights.save_probe(network, options.out)
-    print(f"Trained for {steps} steps on {pool.received} scenes.")
+    with (
+        closing(Pool(options.pool, torch.device("cuda" if ON_GPU else "cpu"), commands)) as pool,
+        ThreadPoolExecutor(options.threads, initializer=torch.set_num_threads, initargs=(1,)) as threads,
+    ):
+        weights = train(options, pool, threads, deadline)
+    files.save(weights, options.folder)
+    files.save_probe(weights, options.folder)
 
 
 if __name__ == "__main__":

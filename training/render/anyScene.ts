@@ -7,7 +7,7 @@ import { anyExposure } from './exposure';
 import { bodyAt } from './footprint';
 import { pour, type Area, type Pouring } from './layout';
 import { anyLighting } from './lighting';
-import { anyMaterial, groundColour, plain, print, type Material } from './materials';
+import { anyMaterial, groundColour, looped, plain, print, type Material } from './materials';
 import { scaled, times } from './maths';
 import { Product } from './product';
 import type { Random } from './random';
@@ -21,11 +21,16 @@ const SHAPES = {
   mixed: { round: 32, oval: 12, oblong: 16, square: 3, polygon: 5, ball: 3, capsule: 20, softgel: 9 },
 };
 
-/** The chance of each thing in a scene. `tidy` is a pharmacist who takes care; `cluttered` teaches what is no pill. */
+/**
+ * The chance of each thing in a scene. `tidy` is a pharmacist who takes care. `cluttered` teaches what is no
+ * pill, `strewn` that a thing which lies alone may still be one, and `heaped` what one looks like under others.
+ */
 const SETTINGS = {
   any: { alike: 0.2, tray: 0.5, clutter: 0.4, riding: 0.25 },
   tidy: { alike: 0, tray: 1, clutter: 0, riding: 0 },
   cluttered: { alike: 0, tray: 0.2, clutter: 0.8, riding: 0 },
+  strewn: { alike: 0.6, tray: 0.3, clutter: 0.25, riding: 0 },
+  heaped: { alike: 0.4, tray: 0.3, clutter: 0.1, riding: 1 },
 };
 
 export interface SceneBrief {
@@ -54,6 +59,17 @@ function anyPieces(random: Random, { contents, count }: SceneBrief): Piece[] {
 }
 
 function anyPouring(random: Random, { whole, setting = 'any' }: SceneBrief): Pouring {
+  if (setting === 'strewn') return { touching: 0, settling: 1, aligned: 0, riding: 0, heaps: 1 };
+  if (setting === 'heaped') {
+    return {
+      touching: random.range(0.8, 1),
+      settling: random.scale(3, 80),
+      aligned: 0.2,
+      riding: random.range(0.1, 0.6),
+      piled: true,
+      heaps: random.int(1, 2),
+    };
+  }
   // Deep heaps hide pills. The network must learn to tell them, but a whole photo has to be countable.
   const riding = random.chance(SETTINGS[setting].riding) ? random.scale(0.04, whole ? 0.15 : 0.7) : 0;
   switch (random.weighted({ scattered: 32, clumped: 36, packed: 34, rows: 8 })) {
@@ -89,7 +105,7 @@ function anyPouring(random: Random, { whole, setting = 'any' }: SceneBrief): Pou
 function anyCamera(random: Random, { frame, whole }: SceneBrief): Camera {
   const span = Math.max(frame.width, frame.height) / frame.pillPixels;
   // A part of a photo may lie far off the lens's axis, which is a tilt of its own.
-  const tilt = random.range(0, random.chance(0.25) ? 0.55 : 0.25) * (whole ? 1 : 1.7);
+  const tilt = random.range(0, random.chance(0.25) ? 0.55 : 0.25) * (whole ? 1 : 1.4);
   return new Camera(
     frame,
     Math.max(6, span * (whole ? random.range(0.9, 1.8) : random.range(1.5, 4))),
@@ -136,7 +152,7 @@ export function anyScene(random: Random, brief: SceneBrief): Scene {
   const desk = bare
     ? plain(random, floorColour ?? groundColour(random))
     : setting === 'cluttered' && random.chance(0.4)
-      ? print(random)
+      ? random.pick([print, print, looped])(random)
       : anyMaterial(random, backdrops);
   const tray = hasTray ? anyTray(random, frame, whole, desk, floorColour) : undefined;
   const area = areaInView(random, camera, whole, tray);

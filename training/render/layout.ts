@@ -29,6 +29,8 @@ export interface Pouring {
   aligned: number;
   /** The share of pills that lie partly on others. */
   riding: number;
+  /** Whether those pile up on one another too, as when a bottle is tipped out in one place. */
+  piled?: boolean;
   heaps: number;
 }
 
@@ -37,6 +39,7 @@ const TRIES = 600;
 const SNUG = 0.985;
 /** A rider may cover others as far as this leaves a good part of them in view. */
 const RIDING = 0.47;
+const PILED = 0.33;
 
 /** Pours pieces into an area, around obstacles. Pieces that find no room are left out. */
 export function pour(
@@ -126,11 +129,27 @@ export function pour(
     return bodyAt(spot, host.footprint.rest * 1.2);
   }
 
+  const pile: { spot: Spot; height: number }[] = [];
+  function onThePile(piece: Piece): Body | undefined {
+    const [host] = times(3, () => random.pick(lying)).sort((a, b) => toHeap(a) - toHeap(b));
+    const lean = random.chance(0.55) ? random.range(0, 0.25) : random.range(0.25, 0.95);
+    const leaning = compose(rotation(random.angle(), lean), rotation(random.angle()));
+    const footprint = footprintOf({ ...piece, attitude: compose(leaning, piece.attitude) });
+    const spot = beside(host, footprint, 0, random.angle(), random.range(PILED, 0.8));
+    const under = pile.filter((other) => overlap(other.spot, spot, SNUG));
+    if (under.length > 2 || under.some((other) => overlap(other.spot, spot, RIDING))) return undefined;
+    if (!fits(spot, PILED)) return undefined;
+    const { rest } = host.footprint;
+    const height = Math.max(rest, ...under.map((other) => other.height)) + 1.8 * rest;
+    pile.push({ spot, height });
+    return { ...bodyAt(spot, Math.max(0, height - footprint.rest)), layer: height };
+  }
+
   const bodies: Body[] = [];
   let leftOut = 0;
   for (const piece of pieces) {
     const started = lying.length >= heaps.length;
-    const rider = started && random.chance(pouring.riding) && onOthers(piece);
+    const rider = started && random.chance(pouring.riding) && (pouring.piled ? onThePile : onOthers)(piece);
     if (rider) {
       bodies.push(rider);
       continue;

@@ -139,6 +139,24 @@ function ruled(random: Random): Material {
   return inked(plain(random, groundColour(random)), groundColour(random), lines);
 }
 
+/** Wire binding, cables and handwriting, whose loops enclose gaps as large as pills. */
+export function looped(random: Random): Material {
+  const [halfX, halfY] = [random.range(0.4, 1.1), random.range(0.5, 1.3)];
+  const [width, rows] = [random.scale(0.04, 0.2), random.range(3, 9)];
+  const loops: Field = (x, y) => {
+    const along = cyclic(x + 0.3 * noise(x * 0.7, y * 0.7));
+    const across = (cyclic(y / rows) * rows) / halfY;
+    const off = Math.min(...[-1, 0, 1].map((loop) => Math.abs(length((along + loop) / halfX, across) - 1)));
+    return smoothstep(width + 0.04, width - 0.04, off);
+  };
+  const ink = random.pick([nearBlack, nearBlack, steelColour, anyColour])(random);
+  return inked(
+    random.pick([ruled, jumble, wood])(random),
+    ink,
+    scatter(random, loops, random.scale(0.5, 1.5)),
+  );
+}
+
 /** Printed dots and punched holes. They are darker than their ground: a bright flat disc is a pill in hard light. */
 function dotted(random: Random): Material {
   const radius = random.range(0.1, 0.3);
