@@ -2,6 +2,10 @@ import sharp, { type Sharp } from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { measures, totalsByKind } from '@/training/measures';
 import { count } from '@/training/nodeCounter';
+import { anyScene } from '@/training/render/anyScene';
+import { Random } from '@/training/render/random';
+import { render } from '@/training/render/render';
+import { toSharp } from '@/training/toSharp';
 import { trayPhoto } from '@/training/trayPhoto';
 import type { Box, CountReply } from './contract.ts';
 
@@ -53,6 +57,18 @@ test('an empty dish that fills the photo is not one huge pill', async () => {
     .jpeg()
     .toBuffer();
   expect((await count(jpeg, 'half')).detections).toEqual([]);
+});
+
+test.each([1, 2, 3])('heap %i, which may hide a pill, is not counted in silence', async (seed) => {
+  const frame = { width: 640, height: 480, pillPixels: 36 };
+  const heap = render(
+    anyScene(new Random(seed), { frame, contents: 'tablets', setting: 'heaped', count: 50, whole: true }),
+  );
+  const hidden = heap.pills.filter(({ covered }) => covered > 0.3);
+  const { doubts } = await count(await toSharp(heap).jpeg().toBuffer(), 'tablet');
+  expect(hidden.some(({ x, y, size }) => doubts.some((at) => Math.hypot(at.x - x, at.y - y) < size))).toBe(
+    true,
+  );
 });
 
 test('an empty tray has no pills', async () => {

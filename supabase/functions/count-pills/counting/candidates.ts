@@ -12,6 +12,8 @@ export interface Candidate extends Box {
   size: number;
   /** The chance of each kind. */
   kinds: Record<PillKind, number>;
+  /** The chance that it lies on or under another pill. */
+  heaped: number;
 }
 
 interface Peak {
@@ -23,17 +25,20 @@ interface Peak {
 const WEAKEST = 0.1;
 const WEAKEST_HEAT = Math.log(WEAKEST / (1 - WEAKEST));
 /** Centres closer than this share of a pill's size are one pill. Two thin tablets on edge are just further apart. */
-const SAME_PILL = 0.22;
+const SAME_PILL = 0.2;
 /** Between two pills the score falls by at least this share. */
-const CLEAR_DIP = 0.45;
+const CLEAR_DIP = 0.3;
+/** A rounded shape whose box takes more of the photo than this is the tray itself. */
+const LARGEST_PILL = 0.43;
 
 export const isCounted = ({ score }: Candidate) => score >= COUNT_LIMITS.minScore;
 
 export const sizesApart = (a: Candidate, b: Candidate) =>
   Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2) / Math.max(a.size, b.size);
 
-const scoreAt = (cells: Cells, column: number, row: number) =>
-  1 / (1 + Math.exp(-cells.read('heat', column, row)));
+const chanceOf = (logOdds: number) => 1 / (1 + Math.exp(-logOdds));
+
+const scoreAt = (cells: Cells, column: number, row: number) => chanceOf(cells.read('heat', column, row));
 
 function isPeak(cells: Cells, column: number, row: number): boolean {
   const heat = cells.read('heat', column, row);
@@ -62,6 +67,7 @@ function candidateAt(cells: Cells, column: number, row: number, view: View): Can
     score: scoreAt(cells, column, row),
     size: pixels('logSize', pitch),
     kinds: { whole: whole / total, half: half / total, capsule: capsule / total },
+    heaped: chanceOf(said('heaped')),
   };
 }
 
@@ -109,5 +115,7 @@ export function candidatesIn(photo: Photo, view: View): Candidate[] {
     );
     if (peak.candidate.score >= WEAKEST) distinct.push(peak);
   }
-  return distinct.map(({ candidate }) => candidate);
+  return distinct
+    .map(({ candidate }) => candidate)
+    .filter(({ w, h }) => w * h < LARGEST_PILL * photo.width * photo.height);
 }

@@ -1,11 +1,12 @@
 import { COUNT_LIMITS } from '../contract.ts';
 import { isCounted, type Candidate } from './candidates.ts';
 import { mayBeHalfOrWhole } from './kinds.ts';
-import { overlapTest } from './overlap.ts';
 import { quantile } from './quantile.ts';
 
-const NEAR_MISS = 0.2;
+const NEAR_MISS = 0.25;
 const WEAK = 0.75;
+/** Where pills lie on one another, one may be hidden altogether. */
+const HEAPED = 0.6;
 
 /** How far beyond the middle half of the sizes a pill is odd. A mixed tray widens that half by itself. */
 const ODD_SIZE = 1.4;
@@ -15,14 +16,15 @@ export function doubtsAmong(candidates: Candidate[]): Candidate[] {
   const sizes = candidates.filter(isCounted).map(({ size }) => size);
   const [small, large] = [quantile(sizes, 0.25), quantile(sizes, 0.75)];
   const slack = (ODD_SIZE * large) / small;
-  const overlaps = overlapTest(candidates);
   const isDoubtful = (candidate: Candidate) => {
-    const { score, size, kinds } = candidate;
+    const { score, size, heaped } = candidate;
     if (!isCounted(candidate)) return score >= NEAR_MISS;
-    // A heap may hide a pill altogether. Halves are narrow enough to lie close without one.
-    const isHeaped = kinds.half < 0.5 && overlaps(candidate);
     return (
-      score < WEAK || isHeaped || mayBeHalfOrWhole(candidate) || size < small / slack || size > large * slack
+      score < WEAK ||
+      heaped > HEAPED ||
+      mayBeHalfOrWhole(candidate) ||
+      size < small / slack ||
+      size > large * slack
     );
   };
   const margin = ({ score }: Candidate) => Math.abs(score - COUNT_LIMITS.minScore);

@@ -14,8 +14,6 @@ const SURVEY = { far: 256, usual: 512, close: 1024 };
 const MAX_LOOK_PIXELS = 1_450_000;
 const MAX_TOTAL_PIXELS = 2_100_000;
 const MAX_ZOOM = 2;
-/** A rounded shape whose box takes more of the photo than this is the tray itself. */
-const LARGEST_PILL = 0.43;
 /** A shorter long side would squash the photo to fit the network's smallest input. */
 const FARTHEST = 176;
 
@@ -48,9 +46,7 @@ export function findPills(photo: Photo): Candidate[] {
   let spare = MAX_TOTAL_PIXELS;
   function lookAt(zoom: number): Look {
     spare -= pixelsAt(zoom);
-    const found = candidatesIn(photo, { x: span(0, width, zoom), y: span(0, height, zoom) }).filter(
-      ({ w, h }) => w * h < LARGEST_PILL * width * height,
-    );
+    const found = candidatesIn(photo, { x: span(0, width, zoom), y: span(0, height, zoom) });
     return { zoom, found, evidence: found.reduce((sum, each) => sum + weightOf(each, zoom), 0) };
   }
   const zoomFor = (longSide: number) => Math.min(1, longSide / Math.max(width, height));

@@ -10,10 +10,20 @@ const MOST_EXAMPLES = 60;
 /** Light changes across a tray, so a candidate is compared with this many of the nearest examples. */
 const NEIGHBOURS = 8;
 /** The most that an odd colour divides a candidate's odds by. A stray pill that the network is sure of survives it. */
-const PENALTY = 8;
+const PENALTY = 12;
 /** What being like them in both colour and size multiplies the odds by. */
 const REWARD = 2;
 const SIZE_SLACK = 0.15;
+
+/** How many times more two pills may differ in colour when they lie that many pill sizes apart. */
+const drift = (apart: number) => Math.min(2, 1 + apart / 8);
+
+const oddsOf = (score: number) => score / (1 - score);
+
+const withOddsOver = (candidate: Candidate, divisor: number): Candidate => ({
+  ...candidate,
+  score: candidate.score / (candidate.score + (1 - candidate.score) * divisor),
+});
 
 /** The median of five points, so that print and highlights do not count. */
 function colourOf(photo: Photo, { x, y, size }: Candidate): number[] {
@@ -34,6 +44,11 @@ function colourOf(photo: Photo, { x, y, size }: Candidate): number[] {
 export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candidate[] {
   const coloured = candidates.map((candidate) => ({ candidate, colour: colourOf(photo, candidate) }));
   const sure = coloured.filter(({ candidate }) => candidate.score >= SURE);
+  if (sure.length === 0) {
+    // Pills seldom all look doubtful, while an empty tray nearly always has some mark that does.
+    const best = Math.max(...candidates.map(({ score }) => score));
+    return candidates.map((candidate) => withOddsOver(candidate, oddsOf(SURE) / oddsOf(best)));
+  }
   if (sure.length < FEWEST_EXAMPLES) return candidates;
   const examples = sure.filter((_, index) => index % Math.ceil(sure.length / MOST_EXAMPLES) === 0);
 
@@ -43,7 +58,10 @@ export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candid
       .map((example) => ({ colour: example.colour, apart: sizesApart(example.candidate, candidate) }))
       .sort((a, b) => a.apart - b.apart)
       .slice(0, NEIGHBOURS)
-      .map((example) => colourDistance(colour, example.colour) / (Math.hypot(...example.colour) + 40));
+      .map(
+        ({ colour: other, apart }) =>
+          colourDistance(colour, other) / (Math.hypot(...other) + 40) / drift(apart),
+      );
     return { candidate, oddness: quantile(differences, 0.3) };
   });
   const usual =
@@ -58,6 +76,6 @@ export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candid
     const isAlike =
       oddness < usual && Math.abs(candidate.size / usualSize - 1) < SIZE_SLACK && !overlaps(candidate);
     const divisor = isAlike ? 1 / REWARD : PENALTY ** Math.max(0, Math.min(1, oddness / usual - 1.5));
-    return { ...candidate, score: candidate.score / (candidate.score + (1 - candidate.score) * divisor) };
+    return withOddsOver(candidate, divisor);
   });
 }

@@ -1,50 +1,33 @@
-import { span, type Span } from '../model/view.ts';
+import { span } from '../model/view.ts';
 import type { Photo } from '../photo/decodeJpeg.ts';
-import { candidatesIn, sizesApart, type Candidate } from './candidates.ts';
+import { candidatesIn, isCounted, type Candidate } from './candidates.ts';
+import { consensus } from './consensus.ts';
 
-/** Each look differs from the first in zoom and mirroring, so that their mistakes differ too. */
+/**
+ * Each look differs from the first in zoom and mirroring, so that their mistakes differ too. The far one takes in
+ * more of a tray's walls and pattern, and the close one shows the gap between two halves.
+ */
 const LOOKS = [
-  { closer: 1.18, mirrorX: true, mirrorY: false },
   { closer: 0.88, mirrorX: false, mirrorY: true },
+  { closer: 1.3, mirrorX: true, mirrorY: false },
 ];
-/** The surroundings that a look includes, in the network's pixels. */
-const CONTEXT = 112;
-/** Pill sizes by which two looks may disagree on where a pill is. */
-const DRIFT = 0.4;
+/** The surroundings that a look includes, and how much of them it is believed about, in the network's pixels. */
+const CONTEXT = 128;
+const BELIEVED = 40;
 
-const isUnsettled = ({ score, kinds }: Candidate) =>
-  score > 0.2 && (score < 0.8 || Math.abs(kinds.half - 0.5) < 0.4);
-
-function spanAround(places: number[], margin: number, length: number, zoom: number, mirrored: boolean): Span {
-  const low = Math.max(0, Math.floor(Math.min(...places) - margin));
-  const high = Math.min(length, Math.ceil(Math.max(...places) + margin));
-  return mirrored ? span(high, low, zoom) : span(low, high, zoom);
+/** Two halves face to face can pass for a sure whole, so where there are halves every pill is unsettled. */
+function unsettledAmong(candidates: Candidate[]): Candidate[] {
+  const hasHalves = candidates.some((each) => isCounted(each) && each.kinds.half > 0.5);
+  return candidates.filter(
+    ({ score, kinds }) => score > 0.2 && (hasHalves || score < 0.8 || kinds.half > 0.1),
+  );
 }
 
-function nearest(among: Candidate[], to: Candidate): Candidate | undefined {
-  return among
-    .filter((each) => sizesApart(each, to) < DRIFT)
-    .sort((a, b) => sizesApart(a, to) - sizesApart(b, to))[0];
-}
-
-/** A look that did not see the pill at all counts as a score of 0. */
-function consensus(first: Candidate, all: Candidate[], looks: Candidate[][]): Candidate {
-  const later = looks
-    .flatMap((look) => nearest(look, first) ?? [])
-    .filter((twin) => nearest(all, twin) === first);
-  const weighted = (of: (each: Candidate) => number) =>
-    [first, ...later].reduce((sum, each) => sum + each.score * of(each), 0);
-  const total = weighted(() => 1);
-  return {
-    ...first,
-    score: total / (1 + looks.length),
-    kinds: {
-      whole: weighted(({ kinds }) => kinds.whole) / total,
-      half: weighted(({ kinds }) => kinds.half) / total,
-      capsule: weighted(({ kinds }) => kinds.capsule) / total,
-    },
-  };
-}
+/** The stretch of one axis that holds all `places` with a margin. */
+const around = (places: number[], margin: number, length: number) => ({
+  low: Math.max(0, Math.floor(Math.min(...places) - margin)),
+  high: Math.min(length, Math.ceil(Math.max(...places) + margin)),
+});
 
 /** Looks again at the part of the photo that holds unsettled candidates, as far as `sparePixels` allows. */
 export function withSecondOpinion(
@@ -53,30 +36,34 @@ export function withSecondOpinion(
   zoom: number,
   sparePixels: number,
 ): Candidate[] {
-  const unsettled = candidates.filter(isUnsettled);
+  const unsettled = unsettledAmong(candidates);
   if (unsettled.length === 0) return candidates;
-  const margin = CONTEXT / zoom;
+  const part = (margin: number) => ({
+    across: around(
+      unsettled.map(({ x }) => x),
+      margin / zoom,
+      photo.width,
+    ),
+    down: around(
+      unsettled.map(({ y }) => y),
+      margin / zoom,
+      photo.height,
+    ),
+  });
+  const shown = part(CONTEXT);
   const looks: Candidate[][] = [];
   for (const { closer, mirrorX, mirrorY } of LOOKS) {
-    const x = spanAround(
-      unsettled.map((each) => each.x),
-      margin,
-      photo.width,
-      zoom * closer,
-      mirrorX,
-    );
-    const y = spanAround(
-      unsettled.map((each) => each.y),
-      margin,
-      photo.height,
-      zoom * closer,
-      mirrorY,
-    );
+    const spanOf = ({ low, high }: ReturnType<typeof around>, mirrored: boolean) =>
+      mirrored ? span(high, low, zoom * closer) : span(low, high, zoom * closer);
+    const [x, y] = [spanOf(shown.across, mirrorX), spanOf(shown.down, mirrorY)];
     if (x.pixels * y.pixels > sparePixels) continue;
     sparePixels -= x.pixels * y.pixels;
     looks.push(candidatesIn(photo, { x, y }));
   }
-  return candidates.map((candidate) =>
-    isUnsettled(candidate) ? consensus(candidate, candidates, looks) : candidate,
+  const { across, down } = part(BELIEVED);
+  return consensus(
+    candidates,
+    looks,
+    ({ x, y }) => x >= across.low && x <= across.high && y >= down.low && y <= down.high,
   );
 }

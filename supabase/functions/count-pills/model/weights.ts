@@ -15,7 +15,7 @@ export interface Layer {
 }
 
 export type Output =
-  'heat' | 'dx' | 'dy' | 'logW' | 'logH' | 'logSize' | 'whole' | 'half' | 'capsule' | 'covered';
+  'heat' | 'dx' | 'dy' | 'logW' | 'logH' | 'logSize' | 'whole' | 'half' | 'capsule' | 'heaped';
 
 export interface Weights {
   /** What each channel of the last map means. */
