@@ -9,7 +9,7 @@ import type { Layer } from './weights.ts';
 export const lasting = new Arena(0);
 
 /** Such layers, which are most of the work, are computed by Winograd's method. */
-const isTiled = ({ size, stride }: Layer) => size === 3 && stride === 1;
+const isTiled = ({ size, stride }: Pick<Layer, 'size' | 'stride'>) => size === 3 && stride === 1;
 
 /** Lays a layer's filters out as the kernel reads them: inputs in pairs, and outputs in eights padded with zeros. */
 function loaded(layer: Layer) {
