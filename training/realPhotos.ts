@@ -96,7 +96,8 @@ export async function backdropsFrom(photos: Photo[]): Promise<((random: Random) 
   for (const source of photos) {
     const photo = await zoomed(source, 0.6);
     const { width, height, rgb } = photo;
-    const some = times(5000, (index) => rgb[Math.floor((index * rgb.length) / 5003)]);
+    // A prime number of samples keeps them from lining up in one column or channel.
+    const some = times(5003, (index) => rgb[Math.floor((index * rgb.length) / 5003)]);
     const mean = some.reduce((sum, level) => sum + level, 0) / some.length;
     if (some.reduce((sum, level) => sum + (level - mean) ** 2, 0) / some.length < BUSY ** 2) continue;
     const [red, green, blue] = times(3, (channel) => {
