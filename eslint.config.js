@@ -27,7 +27,7 @@ const layer = (files, above, ...patterns) => ({
 const climbing = (levels) => ({ regex: `^(\\.\\./){${levels}}`, message: 'Leave a folder through @/.' });
 
 module.exports = defineConfig([
-  { ignores: ['.cache', '.expo', 'dist', 'expo-env.d.ts', '**/*.generated.ts'] },
+  { ignores: ['.cache', '.expo', 'dist', 'test-results/', 'expo-env.d.ts', '**/*.generated.ts'] },
   expo,
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
