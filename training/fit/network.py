@@ -88,8 +88,12 @@ def from_levels(levels: Tensor) -> Tensor:
     return torch.cat(((levels - 128) / 64, relief), 1).contiguous(memory_format=torch.channels_last)
 
 
-def run(weights: Weights, levels: Tensor) -> Tensor:
+def all_maps(weights: Weights, levels: Tensor) -> list[Tensor]:
     maps = [from_levels(levels)]
     for layer, filters, biases in zip(LAYERS, weights[::2], weights[1::2], strict=True):
         maps.append(next_map(layer, maps, filters, biases))
-    return maps[-1].float()
+    return maps
+
+
+def run(weights: Weights, levels: Tensor) -> Tensor:
+    return all_maps(weights, levels)[-1].float()

@@ -3,7 +3,7 @@
 import torch
 from torch import Tensor
 
-from network import LAYERS, OUTPUTS, Weights, convolve, from_levels, next_map
+from network import LAYERS, OUTPUTS, Weights, all_maps, convolve, from_levels, next_map
 
 
 def random_weights(levels: Tensor) -> Weights:
@@ -22,7 +22,5 @@ def random_weights(levels: Tensor) -> Weights:
 
 def mean_inputs(weights: Weights, levels: Tensor) -> list[Tensor]:
     """For each layer, the mean of what its filters are multiplied by."""
-    maps = [from_levels(levels)]
-    for layer, filters, biases in zip(LAYERS, weights[::2], weights[1::2], strict=True):
-        maps.append(next_map(layer, maps, filters, biases))
+    maps = all_maps(weights, levels)
     return [maps[layer.source].mean((0, 2, 3)).repeat(layer.size**2) for layer in LAYERS]
