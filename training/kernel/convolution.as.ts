@@ -9,7 +9,7 @@ function add(sums: v128, pair: v128, filters: v128): v128 {
 /**
  * Stores a group's sums for four cells that lie `step` bytes apart.
  *
- * A cell's inputs are `runs` runs of `runBytes`, which start `runStep` bytes apart.
+ * A cell's inputs are `runs` runs of `runBytes`, a multiple of 8, which start `runStep` bytes apart.
  */
 export function multiply(
   sums: usize,
@@ -32,7 +32,7 @@ export function multiply(
     let at = first;
     const end = at + runBytes;
     do {
-      const low = v128.load(weights),
+      let low = v128.load(weights),
         high = v128.load(weights, 16);
       let pair = v128.load32_splat(at);
       a0 = add(a0, pair, low);
@@ -46,8 +46,23 @@ export function multiply(
       pair = v128.load32_splat(at + step * 3);
       d0 = add(d0, pair, low);
       d1 = add(d1, pair, high);
-      weights += 32;
-      at += 4;
+      // Two pairs a turn halve what the loop itself costs.
+      low = v128.load(weights, 32);
+      high = v128.load(weights, 48);
+      pair = v128.load32_splat(at, 4);
+      a0 = add(a0, pair, low);
+      a1 = add(a1, pair, high);
+      pair = v128.load32_splat(at + step, 4);
+      b0 = add(b0, pair, low);
+      b1 = add(b1, pair, high);
+      pair = v128.load32_splat(at + step * 2, 4);
+      c0 = add(c0, pair, low);
+      c1 = add(c1, pair, high);
+      pair = v128.load32_splat(at + step * 3, 4);
+      d0 = add(d0, pair, low);
+      d1 = add(d1, pair, high);
+      weights += 64;
+      at += 8;
     } while (at !== end);
     first += runStep;
   } while (--runs);

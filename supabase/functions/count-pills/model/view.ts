@@ -63,7 +63,7 @@ export function inputFor(arena: Arena, photo: Photo, view: View): FeatureMap {
   const pixels = arena.store(
     photo.data.subarray(rows.start * rowBytes, (rows.start + rows.length) * rowBytes),
   );
-  const line = arena.allocate(Math.max(columns.length, input.width) * 16);
+  const line = arena.allocate((Math.max(columns.length, input.width) + 3) * 8);
   for (let y = 0; y < input.height; y++) {
     kernel.resampleRow(
       pixels + columns.start * 4,
