@@ -24,22 +24,33 @@ function anyPillPixels(random: Random): number {
   return random.scale(low, high);
 }
 
+const SETTING_SHARES = { any: 33, tidy: 9, jostled: 13, heaped: 8, strewn: 16, cluttered: 16, office: 5 };
+const CROWDED_CHANCES = {
+  any: 0.55,
+  tidy: 0.55,
+  jostled: 0.8,
+  heaped: 1,
+  strewn: 0,
+  cluttered: 0,
+  office: 0,
+};
+
 function anyBrief(random: Random, usualPixels: number): SceneBrief {
-  const setting = random.weighted({ any: 46, tidy: 8, heaped: 7, strewn: 20, cluttered: 19 });
+  const setting = random.weighted(SETTING_SHARES);
   const cluttered = setting === 'cluttered';
   const empty = random.chance(cluttered ? 0.5 : 0.07);
   // With no pill to go by, the counter zooms until a letter or a screw is the size of one. Beyond this
   // range, so are bottle caps and crumbs, and refusing those would teach it to refuse a lone tablet.
   const pillPixels = empty ? random.scale(17, 110) : usualPixels;
   const room = (side / pillPixels) ** 2;
-  const crowded = random.chance({ any: 0.55, tidy: 0.55, heaped: 1, strewn: 0, cluttered: 0 }[setting]);
+  const crowded = random.chance(CROWDED_CHANCES[setting]);
   const filled = crowded ? random.range(0.25, 0.95) : random.scale(0.015, setting === 'strewn' ? 0.12 : 0.3);
   return {
     frame: { width: side, height: side, pillPixels },
     contents: random.weighted(
       setting === 'any' || setting === 'tidy'
         ? { tablets: 22, halves: 46, capsules: 20, mixed: 12 }
-        : { tablets: 45, halves: 17, capsules: 18, mixed: 20 },
+        : { tablets: 42, halves: 19, capsules: 24, mixed: 15 },
     ),
     setting,
     count: empty ? 0 : Math.min(maxPills, Math.ceil(room * filled)),
@@ -57,8 +68,12 @@ function labelTable(pills: (Box | PillLabel)[]): Uint8Array {
       const inscribed = (0.4 * Math.min(w, h)) ** 2;
       const [xx, xy, yy] = 'kind' in pill ? pill.ellipse : [inscribed, 0, inscribed];
       const known = 'kind' in pill && {
+        // The middle of a covered pill may lie under another, where no second peak has room.
+        x: x + pill.shift[0],
+        y: y + pill.shift[1],
         size: pill.size,
         covered: pill.covered,
+        heaped: Number(pill.heaped),
         kind: PILL_KINDS.indexOf(pill.kind),
       };
       const values: Record<string, number> = { x, y, w, h, xx, xy, yy, ...known };

@@ -1,7 +1,7 @@
 import { anyTray } from './anyTray';
 import type { Piece } from './body';
 import { Camera, type Frame } from './camera';
-import { anyClutter, crumb } from './clutter';
+import { anyClutter, crumb, keypad } from './clutter';
 import { blend, offWhite, type Colour } from './colour';
 import { anyExposure } from './exposure';
 import { bodyAt } from './footprint';
@@ -22,14 +22,17 @@ const SHAPES = {
 };
 
 /**
- * The chance of each thing in a scene. `tidy` is a pharmacist who takes care. `cluttered` teaches what is no
- * pill, `strewn` that a thing which lies alone may still be one, and `heaped` what one looks like under others.
+ * The chance of each thing in a scene. `tidy` is a pharmacist who takes care. `cluttered` and `office` teach
+ * what is no pill, `strewn` that a thing which lies alone may still be one, and `jostled` and `heaped` what one
+ * looks like under another and under many.
  */
 const SETTINGS = {
   any: { alike: 0.2, tray: 0.5, clutter: 0.4, riding: 0.25 },
   tidy: { alike: 0, tray: 1, clutter: 0, riding: 0 },
   cluttered: { alike: 0, tray: 0.2, clutter: 0.8, riding: 0 },
+  office: { alike: 0.4, tray: 0.6, clutter: 1, riding: 0 },
   strewn: { alike: 0.6, tray: 0.3, clutter: 0.25, riding: 0 },
+  jostled: { alike: 0.25, tray: 0.4, clutter: 0.15, riding: 1 },
   heaped: { alike: 0.4, tray: 0.3, clutter: 0.1, riding: 1 },
 };
 
@@ -161,7 +164,7 @@ export function anyScene(random: Random, brief: SceneBrief): Scene {
     random.chance(chances.clutter) ? random.int(1, tray ? 5 : 2) : 0,
     area.anyPoint,
   ).flatMap(({ x, y }) => {
-    const parts = anyClutter(random, x, y);
+    const parts = (setting === 'office' ? keypad : anyClutter)(random, x, y);
     return tray && random.chance(0.85)
       ? parts.filter((spot) => tray.beyond(spot.x, spot.y) > tray.design.wall)
       : parts;

@@ -11,7 +11,7 @@ import {
   type Colour,
 } from './colour';
 import { footprintOf, TURN, TURNS, type Footprint, type Spot } from './footprint';
-import { code } from './lettering';
+import { code, logo } from './lettering';
 import { length, rotation, roundedBox, scaled, smoothstep, times } from './maths';
 import { noise } from './noise';
 import { boxOutline } from './outline';
@@ -106,6 +106,38 @@ const keyboard: Maker = (random) => {
     );
   });
 };
+
+/** The keys of a keyboard or a calculator, edge to edge in their housing. Some have a round button set in them. */
+export function keypad(random: Random, x: number, y: number): Spot[] {
+  const half = random.scale(0.6, 1.3);
+  const face = half * random.range(0.65, 0.9);
+  const [colour, ink] = random.chance(0.75)
+    ? [grey(random.scale(0.01, 0.12)), offWhite(random)]
+    : [offWhite(random), nearBlack(random)];
+  const housing = scaled(colour, random.scale(0.08, 0.7));
+  const gloss = random.next();
+  const key = flat(slab(half, half, half * 0.15, 0.05), { colourAt: () => colour, gloss });
+  const columns = random.int(4, 8);
+  const keys = times(columns * random.int(1, 3), (index) => {
+    const radius = random.chance(0.3) ? face * random.range(0.6, 0.95) : 0;
+    const button = scaled(colour, random.scale(0.15, 1.1));
+    const bulge = random.range(0, 4);
+    const legend = random.chance(0.5) ? logo(random, face * 0.45) : code(random, face * 0.6, face * 0.3);
+    const coat: Coat = {
+      colourAt: ([across, down]) => {
+        if (roundedBox(across, down, face, face, face * 0.15) > 0) return housing;
+        const beyond = length(across, down) - radius;
+        if (radius > 0 && Math.abs(beyond) < 0.04) return housing;
+        return blend(beyond < 0 ? button : colour, ink, 0.7 * legend(across, down));
+      },
+      stamp: (across, down) => (radius > 0 ? bulge * Math.min(1, length(across, down) / radius) ** 3 : 0),
+      gloss,
+    };
+    const [column, row] = [(index % columns) - columns / 2, Math.floor(index / columns)];
+    return part({ ...key, piece: { ...key.piece, coat } }, 2 * half * column, 2 * half * row);
+  });
+  return placed(keys, x, y, random.int(0, TURNS - 1));
+}
 
 const fingers: Maker = (random) => {
   const radius = random.range(0.6, 1.2);

@@ -87,10 +87,10 @@ function rasterise(
   }
 }
 
-/** Draws a body over whatever is there, and returns how many pixels it took. */
-export function drawBody(canvas: Canvas, scene: Scene, body: Body, owner: number): number {
+/** Draws a body over whatever is there, and returns the pixels that it took. */
+export function drawBody(canvas: Canvas, scene: Scene, body: Body, owner: number): number[] {
   const heights = canvas.heights.values;
-  let taken = 0;
+  const taken: number[] = [];
   rasterise(canvas, scene, body, unchanged, (pixel, light, share) => {
     paint(canvas.roomLit, pixel, light.roomLit, share);
     paint(canvas.lampLit, pixel, light.lampLit, share);
@@ -98,7 +98,7 @@ export function drawBody(canvas: Canvas, scene: Scene, body: Body, owner: number
     heights[pixel] += (light.height - heights[pixel]) * share;
     if (share > 0.5) {
       canvas.owners[pixel] = owner;
-      taken++;
+      taken.push(pixel);
     }
   });
   return taken;

@@ -6,9 +6,10 @@ import { develop } from './exposure';
 import { length, moved } from './maths';
 import type { Picture, PillLabel, Scene } from './scene';
 import { withShadows } from './shadows';
+import { visibilities, type Visibility } from './visibility';
 import { addWallReflections } from './wallReflections';
 
-function labelOf(body: Body, camera: Camera, covered: number): PillLabel[] {
+function labelOf(body: Body, camera: Camera, visibility: Visibility): PillLabel[] {
   if (!body.pill) return [];
   const { left, top, right, bottom } = boundsOf(body, camera);
   const [x, y] = camera.project(body.position);
@@ -25,7 +26,7 @@ function labelOf(body: Body, camera: Camera, covered: number): PillLabel[] {
     squaredZoom += (dx * dx + dy * dy) / (2 * half * half);
   });
   const size = body.pill.size * Math.sqrt(squaredZoom);
-  return [{ x, y, w: right - left, h: bottom - top, kind: body.pill.kind, size, ellipse, covered }];
+  return [{ x, y, w: right - left, h: bottom - top, kind: body.pill.kind, size, ellipse, ...visibility }];
 }
 
 export function render(scene: Scene): Picture {
@@ -37,8 +38,7 @@ export function render(scene: Scene): Picture {
   const backToFront = [...scene.bodies].sort((a, b) => a.layer - b.layer || fromEye(b) - fromEye(a));
   if (scene.polish > 0) for (const body of backToFront) drawReflection(canvas, scene, body);
   const drawn = backToFront.map((body, index) => drawBody(canvas, scene, body, index));
-  const visible = new Int32Array(drawn.length);
-  for (const owner of canvas.owners) if (owner >= 0) visible[owner]++;
+  const seen = visibilities(drawn, canvas.owners, width);
 
   const light = withShadows(canvas, scene);
   if (tray) addWallReflections(light, canvas.covers, camera, tray);
@@ -47,7 +47,7 @@ export function render(scene: Scene): Picture {
     height,
     rgb: develop(light, camera.frame, scene.exposure),
     pills: backToFront.flatMap((body, index) =>
-      drawn[index] > 0 ? labelOf(body, camera, 1 - visible[index] / drawn[index]) : [],
+      drawn[index].length > 0 ? labelOf(body, camera, seen[index]) : [],
     ),
   };
 }

@@ -5,6 +5,7 @@ import type { Exposure } from './exposure';
 import type { Lighting } from './lighting';
 import type { Material } from './materials';
 import type { Tray } from './tray';
+import type { Visibility } from './visibility';
 
 /** Everything that decides a picture. */
 export interface Scene {
@@ -19,14 +20,12 @@ export interface Scene {
 }
 
 /** The truth about one pill, in pixels. */
-export interface PillLabel extends Box {
+export interface PillLabel extends Box, Visibility {
   kind: PillKind;
   /** √(length × width) of the pill before any cut. */
   size: number;
   /** The ellipse that fits it, as the xx, xy and yy of a matrix whose eigenvalues are the squared half axes. */
   ellipse: [number, number, number];
-  /** The share of it that other things hide. */
-  covered: number;
 }
 
 export interface Picture<Label = PillLabel> {
