@@ -8,7 +8,9 @@ from torch import Tensor
 from torch.nn import functional
 
 STRIDE = 4
-OUTPUTS = ("heat", "dx", "dy", "logW", "logH", "logSize", "whole", "half", "capsule", "heaped")
+# Each quarter of a cell has a heat of its own. Whole cells leave no room for a dip between two close pills.
+HEATS = ("heatTopLeft", "heatTopRight", "heatBottomLeft", "heatBottomRight")
+OUTPUTS = (*HEATS, "logW", "logH", "logSize", "whole", "half", "capsule", "heaped")
 # Lengths come out as logarithms of their ratio to this many pixels, so that they start near zero.
 UNIT_PIXELS = 28
 # The kernel keeps activations in 16 bits, this many of them after the point. Winograd's method adds

@@ -3,7 +3,7 @@
 import torch
 from torch import Tensor
 
-from network import LAYERS, OUTPUTS, Weights, all_maps, convolve, from_levels, next_map
+from network import HEATS, LAYERS, Weights, all_maps, convolve, from_levels, next_map
 
 
 def random_weights(levels: Tensor) -> Weights:
@@ -16,7 +16,7 @@ def random_weights(levels: Tensor) -> Weights:
         weights += [filters * gain[:, None], -mean * gain]
         maps.append(next_map(layer, maps, *weights[-2:]))
     # Most cells hold no pill.
-    weights[-1][OUTPUTS.index("heat")] -= 3
+    weights[-1][: len(HEATS)] -= 3
     return weights
 
 

@@ -138,7 +138,8 @@ def main() -> None:
     ):
         weights = train(options, pool, threads, deadline)
     files.save(weights, options.folder)
-    files.save_probe(weights, options.folder)
+    # The kernel runs the rounded weights, so those are what it is held to.
+    files.save_probe(files.load(options.folder), options.folder)
 
 
 if __name__ == "__main__":

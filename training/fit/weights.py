@@ -67,7 +67,7 @@ def save_probe(weights: Weights, folder: Path) -> None:
     levels = (
         torch.where((x % 37 - 18) ** 2 + (y % 31 - 15) ** 2 < 170, 200, 50) + (x + 2 * y) % 9 + 15 * channel
     )
-    output = run([each.cpu() for each in weights], levels.permute(2, 0, 1)[None].float())[0]
+    output = run(weights, levels.permute(2, 0, 1)[None].float())[0]
     cells = output.flatten(1).T[::every].double().round(decimals=3).tolist()
     probe = {"width": width, "height": height, "every": every, "cells": cells}
     text = f"// Written by training/fit/train.py.\nexport const probe = {json.dumps(probe)};\n"

@@ -25,7 +25,7 @@ export const COUNT_LIMITS = {
   minScore: 0.5,
 } as const;
 
-/** `x` and `y` are the centre, in pixels of the upright photo. */
+/** `x` and `y` are the centre of what shows of the pill, in pixels of the upright photo. */
 export interface Box {
   x: number;
   y: number;

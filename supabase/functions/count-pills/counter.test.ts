@@ -50,6 +50,22 @@ test('one pill that fills a third of the photo counts as one', async () => {
   expect((await count(closeUp, 'half')).detections).toMatchObject([{ kind: 'whole' }]);
 });
 
+test('tablets a third the size of the others count too', async () => {
+  const [large, tiny] = await Promise.all([
+    sharp((await trayPhoto({ seed: 8, whole: 12, ...small })).jpeg)
+      .resize(1600)
+      .toBuffer(),
+    sharp((await trayPhoto({ seed: 9, whole: 3, ...small })).jpeg)
+      .resize(533)
+      .toBuffer(),
+  ]);
+  const both = await sharp(large)
+    .extend({ bottom: 400, background: 'silver' })
+    .composite([{ input: tiny, gravity: 'south' }])
+    .toBuffer();
+  expect((await count(both, 'tablet')).detections).toHaveLength(15);
+});
+
 test('an empty dish that fills the photo is not one huge pill', async () => {
   const dish =
     '<rect width="800" height="600" fill="#357"/><rect x="30" y="30" width="740" height="540" rx="270" fill="#ddd"/>';

@@ -1,31 +1,47 @@
 import { sizesApart, type Candidate } from './candidates.ts';
+import type { Look } from './looks.ts';
 
-/** Pill sizes by which two looks may disagree on where a pill is. */
-const DRIFT = 0.4;
-
-/** Each of a look's candidates joins the nearest group that has none from that look yet, or starts its own. */
-function joined(groups: Candidate[][], look: Candidate[]): Candidate[][] {
-  const pairs = groups.flatMap((group) =>
-    look
-      .filter((candidate) => sizesApart(group[0], candidate) < DRIFT)
-      .map((candidate) => ({ group, candidate, apart: sizesApart(group[0], candidate) })),
-  );
-  const twins = new Map<Candidate[], Candidate>();
-  const single = new Set(look);
-  for (const { group, candidate } of pairs.sort((a, b) => a.apart - b.apart)) {
-    if (!twins.has(group) && single.delete(candidate)) twins.set(group, candidate);
-  }
-  return [
-    ...groups.map((group) => group.concat(twins.get(group) ?? [])),
-    ...[...single].map((candidate) => [candidate]),
-  ];
+/** One thing, as each look found it. */
+interface Group {
+  first: Candidate;
+  sightings: Map<Look, Candidate>;
 }
 
-/** A look that did not see the pill gives it a score of 0. */
-function averaged(group: Candidate[], looks: number): Candidate {
-  const total = group.reduce((sum, { score }) => sum + score, 0);
+/** Two looks may disagree on where a pill is by this many of its sizes, and on its size by this ratio. */
+const DRIFT = 0.4;
+const SIZE_RATIO = 2;
+/** The pixels that a pill may take in a look before that look's word on it counts for less. */
+const CLEAR = { fewest: 22, most: 56 };
+
+const mayBeOne = (a: Candidate, b: Candidate) =>
+  sizesApart(a, b) < DRIFT && Math.max(a.size / b.size, b.size / a.size) < SIZE_RATIO;
+
+/** Each of a look's candidates joins the nearest group that has none from that look yet, or starts its own. */
+function joined(groups: Group[], look: Look): Group[] {
+  const pairs = groups.flatMap((group) =>
+    look.found
+      .filter((candidate) => mayBeOne(group.first, candidate))
+      .map((candidate) => ({ group, candidate, apart: sizesApart(group.first, candidate) })),
+  );
+  const single = new Set(look.found);
+  for (const { group, candidate } of pairs.sort((a, b) => a.apart - b.apart)) {
+    if (!group.sightings.has(look) && single.delete(candidate)) group.sightings.set(look, candidate);
+  }
+  return [...groups, ...[...single].map((first) => ({ first, sightings: new Map([[look, first]]) }))];
+}
+
+function trustIn(look: Look, candidate: Candidate): number {
+  const pixels = candidate.size * look.zoom;
+  return look.sees(candidate) ? Math.min(1, pixels / CLEAR.fewest, CLEAR.most / pixels) ** 4 : 0;
+}
+
+/** A look that had a good view and found nothing gives a score of 0. */
+function averaged({ first, sightings }: Group, looks: Look[]): Candidate | undefined {
+  const votes = [...sightings].map(([look, each]) => ({ each, weight: trustIn(look, first) * each.score }));
+  const total = votes.reduce((sum, { weight }) => sum + weight, 0);
+  if (total === 0) return undefined;
   const mean = (of: (each: Candidate) => number) =>
-    group.reduce((sum, each) => sum + each.score * of(each), 0) / total;
+    votes.reduce((sum, { each, weight }) => sum + weight * of(each), 0) / total;
   return {
     x: mean(({ x }) => x),
     y: mean(({ y }) => y),
@@ -33,7 +49,7 @@ function averaged(group: Candidate[], looks: number): Candidate {
     h: mean(({ h }) => h),
     size: mean(({ size }) => size),
     heaped: mean(({ heaped }) => heaped),
-    score: total / looks,
+    score: total / looks.reduce((sum, look) => sum + trustIn(look, first), 0),
     kinds: {
       whole: mean(({ kinds }) => kinds.whole),
       half: mean(({ kinds }) => kinds.half),
@@ -42,14 +58,6 @@ function averaged(group: Candidate[], looks: number): Candidate {
   };
 }
 
-/** What all the looks say together, where the later ones had a good view. Elsewhere the first one stands. */
-export function consensus(
-  first: Candidate[],
-  later: Candidate[][],
-  inView: (candidate: Candidate) => boolean,
-): Candidate[] {
-  return [first, ...later].reduce(joined, []).flatMap((group) => {
-    if (inView(group[0])) return averaged(group, 1 + later.length);
-    return first.includes(group[0]) ? group[0] : [];
-  });
-}
+/** What the looks say together. On each pill, those that saw it at a good size have the most say. */
+export const consensus = (looks: Look[]): Candidate[] =>
+  looks.reduce(joined, []).flatMap((group) => averaged(group, looks) ?? []);

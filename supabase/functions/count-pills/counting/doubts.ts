@@ -1,5 +1,4 @@
-import { COUNT_LIMITS } from '../contract.ts';
-import { isCounted, type Candidate } from './candidates.ts';
+import { closestCallFirst, isCounted, type Candidate } from './candidates.ts';
 import { mayBeHalfOrWhole } from './kinds.ts';
 import { quantile } from './quantile.ts';
 
@@ -27,6 +26,5 @@ export function doubtsAmong(candidates: Candidate[]): Candidate[] {
       size > large * slack
     );
   };
-  const margin = ({ score }: Candidate) => Math.abs(score - COUNT_LIMITS.minScore);
-  return candidates.filter(isDoubtful).sort((a, b) => margin(a) - margin(b));
+  return candidates.filter(isDoubtful).sort(closestCallFirst);
 }

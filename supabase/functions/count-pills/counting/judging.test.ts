@@ -5,6 +5,7 @@ import { consensus } from './consensus.ts';
 import { doubtsAmong } from './doubts.ts';
 import { kindOf } from './kinds.ts';
 import { weighedByLikeness } from './likeness.ts';
+import type { Look } from './looks.ts';
 
 const SIZE = 30;
 const halfBy = (half: number) => ({ kinds: { whole: 1 - half, half, capsule: 0 } });
@@ -53,28 +54,37 @@ test.each(COUNT_MODES)('in %s mode a likely half never passes as another kind in
 });
 
 describe('consensus', () => {
-  const everywhere = () => true;
+  const look = (found: Candidate[], zoom = 1, sees: Look['sees'] = () => true): Look => ({
+    zoom,
+    found,
+    sees,
+  });
   const countedPlaces = (candidates: Candidate[]) =>
     candidates.filter(isCounted).map(({ x }) => Math.floor(x / SIZE));
 
   test('a pill that two looks of three see is counted, and a mark that one sees is not', () => {
     const later = [pill(0), pill(2)];
-    expect(countedPlaces(consensus([pill(0), pill(1)], [later, later], everywhere))).toEqual([0, 2]);
+    expect(countedPlaces(consensus([look([pill(0), pill(1)]), look(later), look(later)]))).toEqual([0, 2]);
   });
 
   test('a whole that closer looks see as two halves becomes those two', () => {
     const halves = [pill(-0.22, halfBy(0.98)), pill(0.22, halfBy(0.98))];
-    const pieces = consensus([pill(0)], [halves, halves], everywhere).filter(isCounted);
+    const pieces = consensus([look([pill(0)]), look(halves), look(halves)]).filter(isCounted);
     expect(pieces.map((piece) => kindOf(piece, 'half').kind)).toEqual(['half', 'half']);
   });
 
   test('a pill on the border of what was looked at again counts once, wherever each look puts it', () => {
     const inView = ({ x }: Candidate) => x < pill(1).x;
     for (const shift of [-0.1, 0.1]) {
-      const later = [pill(0), pill(1 - shift), pill(3)];
-      const counted = consensus([pill(0), pill(1 + shift), pill(2)], [later, later], inView);
+      const later = () => look([pill(0), pill(1 - shift), pill(3)], 1, inView);
+      const counted = consensus([look([pill(0), pill(1 + shift), pill(2)]), later(), later()]);
       expect(countedPlaces(counted)).toEqual([0, 1, 2]);
     }
+  });
+
+  test('a small pill and a large one both count, though each shows only at the zoom that suits it', () => {
+    const [large, small] = [pill(0), pill(1, { size: SIZE / 3 })];
+    expect(countedPlaces(consensus([look([large]), look([large], 0.88), look([small], 3)]))).toEqual([0, 1]);
   });
 });
 
@@ -95,8 +105,9 @@ describe('likeness', () => {
     expect(isCounted(darkAmong(() => 230, 0.95))).toBe(true);
   });
 
-  test('a near miss that is just like the sure pills counts', () => {
-    expect(isCounted(darkAmong(() => 70, 0.42))).toBe(true);
+  test('a weak pill that is just like the sure ones is no doubt, but a near miss stays one', () => {
+    expect(doubtsAmong([darkAmong(() => 70, 0.65)])).toEqual([]);
+    expect(darkAmong(() => 70, 0.42).score).toBeCloseTo(0.42);
   });
 
   test('a weak mark with no sure pill in the photo is a doubt, and is not counted', () => {

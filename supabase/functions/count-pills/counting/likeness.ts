@@ -1,17 +1,15 @@
 import { colourAt, colourDistance } from '../photo/colour.ts';
 import type { Photo } from '../photo/decodeJpeg.ts';
-import { sizesApart, type Candidate } from './candidates.ts';
-import { overlapTest } from './overlap.ts';
+import { isCounted, isSure, sizesApart, SURE, type Candidate } from './candidates.ts';
 import { median, quantile } from './quantile.ts';
 
-const SURE = 0.9;
-const FEWEST_EXAMPLES = 10;
+const FEWEST_EXAMPLES = 3;
 const MOST_EXAMPLES = 60;
 /** Light changes across a tray, so a candidate is compared with this many of the nearest examples. */
 const NEIGHBOURS = 8;
 /** The most that an odd colour divides a candidate's odds by. A stray pill that the network is sure of survives it. */
-const PENALTY = 12;
-/** What being like them in both colour and size multiplies the odds by. */
+const PENALTY = 6;
+/** What being like them in colour and size multiplies a counted pill's odds by. A near miss may be a second mark on one. */
 const REWARD = 2;
 const SIZE_SLACK = 0.15;
 
@@ -43,7 +41,7 @@ function colourOf(photo: Photo, { x, y, size }: Candidate): number[] {
  */
 export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candidate[] {
   const coloured = candidates.map((candidate) => ({ candidate, colour: colourOf(photo, candidate) }));
-  const sure = coloured.filter(({ candidate }) => candidate.score >= SURE);
+  const sure = coloured.filter(({ candidate }) => isSure(candidate));
   if (sure.length === 0) {
     // Pills seldom all look doubtful, while an empty tray nearly always has some mark that does.
     const best = Math.max(...candidates.map(({ score }) => score));
@@ -67,14 +65,13 @@ export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candid
   const usual =
     0.04 +
     quantile(
-      measured.flatMap(({ candidate, oddness }) => (candidate.score >= SURE ? oddness : [])),
+      measured.flatMap(({ candidate, oddness }) => (isSure(candidate) ? oddness : [])),
       0.9,
     );
   const usualSize = median(sure.map(({ candidate }) => candidate.size));
-  const overlaps = overlapTest(candidates);
   return measured.map(({ candidate, oddness }) => {
     const isAlike =
-      oddness < usual && Math.abs(candidate.size / usualSize - 1) < SIZE_SLACK && !overlaps(candidate);
+      isCounted(candidate) && oddness < usual && Math.abs(candidate.size / usualSize - 1) < SIZE_SLACK;
     const divisor = isAlike ? 1 / REWARD : PENALTY ** Math.max(0, Math.min(1, oddness / usual - 1.5));
     return withOddsOver(candidate, divisor);
   });

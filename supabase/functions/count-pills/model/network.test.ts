@@ -23,7 +23,7 @@ const probed = (cells: Cells) =>
   probe.cells.flatMap((_, index) => {
     const cell = index * probe.every;
     return weights.outputs.map((output) =>
-      cells.read(output, cell % cells.columns, Math.floor(cell / cells.columns)),
+      cells.reader(output)(cell % cells.columns, Math.floor(cell / cells.columns)),
     );
   });
 

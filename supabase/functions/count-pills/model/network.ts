@@ -10,7 +10,7 @@ import type { Output } from './weights.ts';
 export interface Cells {
   columns: number;
   rows: number;
-  read(output: Output, column: number, row: number): number;
+  reader(output: Output): (column: number, row: number) => number;
 }
 
 export function runNetwork(photo: Photo, view: View): Cells {
@@ -30,7 +30,9 @@ export function runNetwork(photo: Photo, view: View): Cells {
   return {
     columns: last.width,
     rows: last.height,
-    read: (output, column, row) =>
-      values[(last.addressOf(column, row) - last.address) / 2 + weights.outputs.indexOf(output)] * unit,
+    reader(output) {
+      const channel = weights.outputs.indexOf(output);
+      return (column, row) => values[(last.addressOf(column, row) - last.address) / 2 + channel] * unit;
+    },
   };
 }

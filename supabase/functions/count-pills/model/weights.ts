@@ -14,8 +14,11 @@ export interface Layer {
   filters: string;
 }
 
+/** Each quarter of a cell has a heat of its own. */
+export const HEATS = ['heatTopLeft', 'heatTopRight', 'heatBottomLeft', 'heatBottomRight'] as const;
+
 export type Output =
-  'heat' | 'dx' | 'dy' | 'logW' | 'logH' | 'logSize' | 'whole' | 'half' | 'capsule' | 'heaped';
+  (typeof HEATS)[number] | 'logW' | 'logH' | 'logSize' | 'whole' | 'half' | 'capsule' | 'heaped';
 
 export interface Weights {
   /** What each channel of the last map means. */
