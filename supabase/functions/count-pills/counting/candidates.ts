@@ -32,8 +32,7 @@ const LARGEST_PILL = 0.43;
 
 export const isCounted = ({ score }: Candidate) => score >= COUNT_LIMITS.minScore;
 
-export const SURE = 0.9;
-export const isSure = ({ score }: Candidate) => score >= SURE;
+export const isSure = ({ score }: Candidate) => score >= 0.9;
 
 export const closestCallFirst = (a: Candidate, b: Candidate) =>
   Math.abs(a.score - COUNT_LIMITS.minScore) - Math.abs(b.score - COUNT_LIMITS.minScore);

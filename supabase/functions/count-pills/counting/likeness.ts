@@ -1,6 +1,6 @@
 import { colourAt, colourDistance } from '../photo/colour.ts';
 import type { Photo } from '../photo/decodeJpeg.ts';
-import { isCounted, isSure, sizesApart, SURE, type Candidate } from './candidates.ts';
+import { isCounted, isSure, sizesApart, type Candidate } from './candidates.ts';
 import { median, quantile } from './quantile.ts';
 
 const FEWEST_EXAMPLES = 3;
@@ -12,6 +12,10 @@ const PENALTY = 6;
 /** What being like them in colour and size multiplies a counted pill's odds by. A near miss may be a second mark on one. */
 const REWARD = 2;
 const SIZE_SLACK = 0.15;
+/** What odds are divided by where no pill is sure. Any more, and a plain tablet that lies alone is lost. */
+const NONE_SURE = 2;
+/** Divides them further where even the best is weak, so that marks under 0.5 on an empty tray are no doubts. */
+const QUIET = 3;
 
 /** How many times more two pills may differ in colour when they lie that many pill sizes apart. */
 const drift = (apart: number) => Math.min(2, 1 + apart / 8);
@@ -45,7 +49,8 @@ export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candid
   if (sure.length === 0) {
     // Pills seldom all look doubtful, while an empty tray nearly always has some mark that does.
     const best = Math.max(...candidates.map(({ score }) => score));
-    return candidates.map((candidate) => withOddsOver(candidate, oddsOf(SURE) / oddsOf(best)));
+    const divisor = Math.max(NONE_SURE, QUIET / oddsOf(best));
+    return candidates.map((candidate) => withOddsOver(candidate, divisor));
   }
   if (sure.length < FEWEST_EXAMPLES) return candidates;
   const examples = sure.filter((_, index) => index % Math.ceil(sure.length / MOST_EXAMPLES) === 0);
