@@ -25,7 +25,7 @@ class Verdict(NamedTuple):
 
 
 def are_peaks(score: Tensor, cells: int) -> Tensor:
-    """Which quarters are the highest within two of them, as counting/candidates.ts asks."""
+    """Which quarters are the highest within two of them, as counting/heatMap.ts asks."""
     fine = functional.pad(functional.pixel_shuffle(score.unflatten(2, (cells, cells)), 2), (2, 2, 2, 2))
     for axis in (2, 3):
         fine = torch.stack(fine.unfold(axis, 5, 1).unbind(-1)).amax(0)

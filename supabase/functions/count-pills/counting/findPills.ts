@@ -9,6 +9,7 @@ import { survey } from './survey.ts';
 export function findPills(photo: Photo): Candidate[] {
   const viewer = new Viewer(photo);
   const first = survey(viewer);
-  const second = secondOpinion(viewer, consensus(first), first[0].zoom);
-  return weighedByLikeness(photo, consensus([...first, ...second]));
+  const candidates = consensus(first);
+  const second = secondOpinion(viewer, candidates, first[0].zoom);
+  return weighedByLikeness(photo, second.length > 0 ? consensus([...first, ...second]) : candidates);
 }
