@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Box, CountReply, PillKind } from '../supabase/functions/count-pills/contract';
+import { closestPairs } from '../supabase/functions/count-pills/counting/closestPairs';
 
 export type Totals = Record<PillKind, number>;
 
@@ -22,19 +23,12 @@ export function totalsByKind(pills: { kind: PillKind }[]): Totals {
   return totals;
 }
 
-/** Pairs each marker with a labelled box that holds its centre, the closest pairs first, and counts the pairs. */
-function matches(markers: Box[], items: Box[]): number {
-  const pairs = markers.flatMap((marker) =>
-    items
-      .filter(({ x, y, w, h }) => Math.abs(marker.x - x) <= w / 2 && Math.abs(marker.y - y) <= h / 2)
-      .map((item) => ({ marker, item, distance: Math.hypot(marker.x - item.x, marker.y - item.y) })),
-  );
-  const paired = new Set<Box>();
-  for (const { marker, item } of pairs.sort((a, b) => a.distance - b.distance)) {
-    if (!paired.has(marker) && !paired.has(item)) paired.add(marker).add(item);
-  }
-  return paired.size / 2;
-}
+/** Pairs each marker with a labelled box that holds its centre, and counts the pairs. */
+const matches = (markers: Box[], items: Box[]) =>
+  closestPairs(markers, items, (marker, { x, y, w, h }) => {
+    const [dx, dy] = [Math.abs(marker.x - x), Math.abs(marker.y - y)];
+    return dx <= w / 2 && dy <= h / 2 ? Math.hypot(dx, dy) : Infinity;
+  }).size;
 
 const sum = (outcomes: Outcome[], of: (outcome: Outcome) => number | boolean) =>
   outcomes.reduce((total, outcome) => total + Number(of(outcome)), 0);

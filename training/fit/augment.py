@@ -1,13 +1,12 @@
-"""Makes each use of a scene different: the crop, then what a lens, a sensor and a phone's processing do."""
+"""Makes each use of a scene different: mirroring, and what a lens, a sensor and a phone's processing do."""
 
 import math
 
 import torch
 from torch import Tensor
-from torch.nn import functional
 
 from network import UNIT_PIXELS
-from pool import FIELDS, SIDE, columns
+from pool import columns
 
 
 def uniform(like: Tensor, low: float, high: float, channels: int = 1) -> Tensor:
@@ -15,50 +14,22 @@ def uniform(like: Tensor, low: float, high: float, channels: int = 1) -> Tensor:
     return low + (high - low) * torch.rand(len(like), channels, 1, 1, device=like.device)
 
 
-def chance(like: Tensor, probability: float) -> Tensor:
-    return (uniform(like, 0, 1) < probability).float()
+def chance(like: Tensor, probability: float, channels: int = 1) -> Tensor:
+    return (uniform(like, 0, 1, channels) < probability).float()
 
 
-def crop(pictures: Tensor, labels: Tensor, aims: Tensor, size: int) -> tuple[Tensor, Tensor, Tensor]:
-    """Crops that hold `aims`, their labels, and where in its scene each of their pixels came from.
-
-    Half of the crops keep to whole pixels, since resampling softens and real input is often sharp.
-    """
-    resampled = chance(pictures, 0.5)
-    zoom = torch.exp(resampled * (uniform(pictures, -0.14, 0.14) + uniform(pictures, -0.08, 0.08, 2)))
-    slack = (SIDE - size * zoom) / 2
-    shift = aims[..., None, None] - SIDE / 2 + (size / 2 - 44) * uniform(pictures, -1, 1, 2)
-    middle = (SIDE / 2 + shift.clamp(-slack, slack).trunc())[..., 0]
-    step = (zoom * torch.where(uniform(pictures, 0, 1, 2) < 0.5, -1, 1))[..., 0]
-    turned = chance(pictures, 0.5)[:, 0, 0] > 0
-
-    along = (middle + step * (torch.arange(size, device=pictures.device) + 0.5 - size / 2)) * 2 / SIDE - 1
-    grid = torch.stack(torch.broadcast_tensors(along[:, 0, None, :], along[:, 1, :, None]), -1)
-    grid = torch.where(turned[..., None, None], grid.transpose(1, 2), grid)
-    source = pictures.permute(0, 3, 1, 2).float() / 255
-    crops = functional.grid_sample(source, grid, padding_mode="border", align_corners=False)
-
-    pill = columns(labels)
-    for axis, (place, extent, moment) in enumerate((("x", "w", "xx"), ("y", "h", "yy"))):
-        pill[place] = (pill[place] - middle[:, axis]) / step[:, axis] + size / 2
-        pill[extent] = pill[extent] / step[:, axis].abs()
-        pill[moment] = pill[moment] / step[:, axis] ** 2
-    area = step[:, 0] * step[:, 1]
-    pill["xy"] = pill["xy"] / area
-    pill["size"] = pill["size"] / area.abs().sqrt()
-    for one, other in (("x", "y"), ("w", "h"), ("xx", "yy")):
-        pill[one], pill[other] = (
-            torch.where(turned, pill[other], pill[one]),
-            torch.where(turned, pill[one], pill[other]),
-        )
-    return crops, torch.stack([pill[field] for field in FIELDS], -1), (grid + 1) * (SIDE / 2)
+def any_mirror(like: Tensor) -> Tensor:
+    """For each picture of a batch, one of the eight matrices that map a square onto itself."""
+    flips = torch.diag_embed(1 - 2 * chance(like, 0.5, 2).flatten(1))
+    return torch.lerp(flips, flips.flip(1), chance(like, 0.5)[..., 0])
 
 
-def refocus(crops: Tensor, labels: Tensor) -> Tensor:
+def refocus(crops: Tensor, labels: Tensor, zoom: float) -> Tensor:
     """Defocuses, shakes or sharpens half of the batch."""
     chosen, rest = crops.chunk(2)
     # Small pills would vanish under the blur that large ones can take.
-    smallness = (columns(labels[: len(chosen)])["w"].amax(1) / UNIT_PIXELS).clamp(0.2, 1).view(-1, 1, 1, 1)
+    widest = columns(labels[: len(chosen)])["w"].amax(1).view(-1, 1, 1, 1)
+    smallness = zoom * torch.where(widest > 0, widest / zoom / UNIT_PIXELS, 1).clamp(0.2, 1)
     defocus = smallness * (uniform(chosen, 0, 0.9) + chance(chosen, 0.1) * uniform(chosen, 0, 2.2))
     shake = smallness * chance(chosen, 0.06) * uniform(chosen, 0, 9)
     bearing = uniform(chosen, 0, math.pi)

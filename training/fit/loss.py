@@ -32,7 +32,8 @@ def are_peaks(score: Tensor, cells: int) -> Tensor:
     return score == functional.pixel_unshuffle(fine, 2).flatten(2)
 
 
-def judge(output: Tensor, labels: Tensor) -> Verdict:
+def judge(output: Tensor, labels: Tensor, zoom: float = 1, focus: Tensor | float = 1) -> Verdict:
+    """`zoom` is the pills' intended size beside the finder's. `focus` weighs each cell."""
     cells = output.shape[-1]
     channels = output.contiguous().flatten(2)
     said, said_heat = dict(zip(OUTPUTS, channels.unbind(1), strict=True)), channels[:, : len(HEATS)]
@@ -50,8 +51,8 @@ def judge(output: Tensor, labels: Tensor) -> Verdict:
     # Gross errors change a count and small ones on a peak's slopes do not, so gross ones weigh more.
     gross = 0.1 + (score - heat).abs()
     # A large pill covers many cells but is still one pill, and tiny ones are only ever measured, not counted.
-    area = (table["w"] * table["h"]).clamp(min=1)
-    large_enough = (torch.maximum(area, table["size"] ** 2) / 19**2).clamp(0.12, 1)
+    area = (table["w"] * table["h"] / zoom**2).clamp(min=1)
+    large_enough = (torch.maximum(area, (table["size"] / zoom) ** 2) / 19**2).clamp(0.12, 1)
     per_pill = spread(torch.minimum(52**2 / area, large_enough).clamp(min=0.12))
     on_pill = heat + valley > 0.001
     weight = torch.where(on_pill, per_pill, 1)
@@ -88,18 +89,19 @@ def judge(output: Tensor, labels: Tensor) -> Verdict:
 
     error = (
         4 * heat_error
-        + 5 * peak_error.sum(1)
+        + 5 * zoom**2 * peak_error.sum(1)
         + 0.25 * geometry * near * rendered
         + (3 * cut_error + 0.15 * form_error + 0.6 * heap_error * rendered) * near * legible
     )
     # A photo of three pills must be as right as one of three hundred, though it has far fewer to learn from.
     sparse = torch.sqrt(0.04 / heat.mean((1, 2))[:, None].clamp(min=0.01)).clamp(min=0.7)
-    counted = (~rendered | (pill["size"] == pill["size"].clamp(*COUNTED_PIXELS)))[:, None]
+    size = pill["size"] / zoom
+    counted = (~rendered | (size == size.clamp(*COUNTED_PIXELS)))[:, None]
     fair = top * counted * (pill["covered"] < 0.75)[:, None]
     missed, invented = ((1 - score) * fair).amax(1), (score * stray * (counted | ~on_pill)).amax(1)
-    mistakes = torch.stack((missed, invented, (1 - (-cut_error.detach()).exp()) * fair.amax(1)), 1)
+    mistakes = torch.stack((missed, invented, (1 - (-cut_error.detach()).exp()) * fair.amax(1)), 1) * focus
     # Mending a photo's only mistake makes it right. Mending one of thirty does not, and is seldom possible.
     # Marks on bare ground are the exception: a pattern that gives many is as easy to unlearn as one.
     among_pills = (mistakes**2 * (hottest > 1e-6)).sum((1, 2))
     promise = 1 / (1 + (among_pills[:, None] - 1).clamp(min=0) / 4)
-    return Verdict((error * sparse * promise).mean() * 100, mistakes, fair.amax(1), promise)
+    return Verdict((error * focus * sparse * promise).mean() * 100, mistakes, fair.amax(1) * focus, promise)

@@ -1,4 +1,4 @@
-"""Trains the pill counter for a set time and writes its weights. Run it from the repository's root."""
+"""Trains one network for a set time and writes its weights. Run it from the repository's root."""
 
 import argparse
 import itertools
@@ -14,20 +14,20 @@ import torch
 from torch import Tensor
 
 import weights as files
-from augment import crop, recolour, refocus
+from augment import recolour, refocus
+from crop import crop
 from lessons import Lessons
 from loss import judge
-from network import STRIDE, Weights, run
+from network import Weights, run
 from optimiser import Optimiser
 from pool import RECORD, Pool
+from spots import Spots
 from start import mean_inputs, random_weights
 
 ON_GPU = torch.cuda.is_available()
 CORES = os.cpu_count() or 1
-# Small crops hold more mistakes for their cost. But a network that sees no others comes to rely on their
-# borders, and loses confidence on whole photos.
 FULL_CROP = 256
-CROPS = (FULL_CROP, 128, 160, 128, 192, 160)
+NETWORKS = ("finder", "inspector")
 BATCHES_IN_A_STEP = 1 if ON_GPU else 3
 # A share of the training time.
 WARM_UP = 0.01
@@ -39,12 +39,15 @@ SEEDS_PER_RENDERER = 1_000_000
 
 def arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("network", choices=NETWORKS)
     parser.add_argument("--seconds", type=float, required=True, help="wall-clock time, set-up included")
     parser.add_argument(
         "--round", type=int, required=True, choices=range(1, 41), help="picks the scenes' seeds"
     )
     parser.add_argument("--photos", help="a folder of labelled real photos to mix in")
-    parser.add_argument("--fresh", action="store_true", help="start from noise, not the saved weights")
+    parser.add_argument(
+        "--start", choices=(*NETWORKS, "noise"), help="whose weights to start from, if not its own"
+    )
     parser.add_argument("--rate", type=float, default=0.003)
     parser.add_argument("--batch", type=int, default=128 if ON_GPU else 4, help="in full crops")
     parser.add_argument(
@@ -57,36 +60,37 @@ def arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
-def study(optimiser: Optimiser, lessons: Lessons, size: int, batch: int) -> tuple[Weights, Tensor]:
+def study(optimiser: Optimiser, lessons: Lessons | Spots, size: int, batch: int) -> tuple[Weights, Tensor]:
     """One batch's gradients, and a tally of its unseen scenes: pills, then each sort of mistake."""
-    scenes, aims, unseen = lessons.choose(batch * FULL_CROP**2 // size**2)
-    crops, labels, places = crop(lessons.pool.pictures[scenes], lessons.pool.labels[scenes], aims, size)
-    levels = recolour(refocus(crops, labels))
+    framing, unseen = lessons.choose(batch * FULL_CROP**2 // size**2, size)
+    crops, labels = crop(lessons.pool, framing, size)
+    levels = recolour(refocus(crops, labels, lessons.zoom))
     weights = [each.detach().requires_grad_() for each in optimiser.weights]
     with torch.autocast("cuda", torch.bfloat16, enabled=ON_GPU):
         output = run(weights, levels)
-    loss, mistakes, pills, promise = judge(output, labels)
-    lessons.note(scenes, places[:, ::STRIDE, ::STRIDE].flatten(1, 2), mistakes.amax(1) * promise)
+    loss, mistakes, pills, promise = judge(output, labels, lessons.zoom, lessons.focus)
+    lessons.note(framing, mistakes.amax(1) * promise)
     tally = torch.cat((pills[unseen].sum()[None], (mistakes[unseen] > 0.5).sum((0, 2))))
     return list(torch.autograd.grad(loss, weights)), tally
 
 
-def starting_point(lessons: Lessons, folder: Path | None) -> Optimiser:
-    scenes, aims, _ = lessons.choose(96)
-    levels = recolour(crop(lessons.pool.pictures[scenes], lessons.pool.labels[scenes], aims, 192)[0])
-    weights = [each.to(levels.device) for each in files.load(folder)] if folder else random_weights(levels)
+def starting_point(lessons: Lessons | Spots, path: Path | None) -> Optimiser:
+    levels = recolour(crop(lessons.pool, lessons.choose(128, 128)[0], 128)[0])
+    weights = [each.to(levels.device) for each in files.load(path)] if path else random_weights(levels)
     return Optimiser(weights, mean_inputs(weights, levels))
 
 
 def train(options: argparse.Namespace, pool: Pool, threads: ThreadPoolExecutor, deadline: float) -> Weights:
-    lessons = Lessons(pool)
+    paths = {network: files.path_of(network, options.folder) for network in NETWORKS}
+    lessons = Lessons(pool) if options.network == "finder" else Spots(pool, files.load(paths["finder"]))
     lessons.welcome(pool.take_arrivals(at_least=128))
-    optimiser = starting_point(lessons, None if options.fresh else options.folder)
+    optimiser = starting_point(lessons, paths.get(options.start or options.network))
     averaged = [each.detach().clone() for each in optimiser.weights]
 
     # Batches run ahead on weights that may be a step old, so that no core waits for another.
     batches = (
-        threads.submit(study, optimiser, lessons, size, options.batch) for size in itertools.cycle(CROPS)
+        threads.submit(study, optimiser, lessons, size, options.batch)
+        for size in itertools.cycle(lessons.crops)
     )
     pending = deque(itertools.islice(batches, options.threads + 1))
     start = reported = time.monotonic()
@@ -112,7 +116,7 @@ def train(options: argparse.Namespace, pool: Pool, threads: ThreadPoolExecutor, 
                 f"{missed:.1f} missed, {invented:.1f} invented, {mistaken:.1f} of the wrong kind.",
                 flush=True,
             )
-            files.save(averaged, options.folder)
+            files.save(averaged, paths[options.network])
             reported, tally = now, torch.zeros_like(tally)
     print(f"Trained for {steps} steps on {pool.received} scenes.")
     return averaged
@@ -129,7 +133,12 @@ def main() -> None:
     first_seed = RECORD["firstTrainingSeed"] * options.round
     photos = [options.photos] if options.photos else []
     commands = [
-        [*shlex.split(options.renderer), str(first_seed + index * SEEDS_PER_RENDERER), *photos]
+        [
+            *shlex.split(options.renderer),
+            options.network,
+            str(first_seed + index * SEEDS_PER_RENDERER),
+            *photos,
+        ]
         for index in range(options.renderers)
     ]
     with (
@@ -137,9 +146,9 @@ def main() -> None:
         ThreadPoolExecutor(options.threads, initializer=torch.set_num_threads, initargs=(1,)) as threads,
     ):
         weights = train(options, pool, threads, deadline)
-    files.save(weights, options.folder)
+    files.save(weights, files.path_of(options.network, options.folder))
     # The kernel runs the rounded weights, so those are what it is held to.
-    files.save_probe(files.load(options.folder), options.folder)
+    files.save_probe(files.load(files.path_of("finder", options.folder)), options.folder)
 
 
 if __name__ == "__main__":

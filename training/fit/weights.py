@@ -1,4 +1,4 @@
-"""Saves the network as the TypeScript module that the function ships, and resumes from that module."""
+"""Saves a network as the TypeScript module that the function ships, and resumes from that module."""
 
 import base64
 import json
@@ -12,7 +12,6 @@ import torch
 from network import FRACTION_BITS, LAYERS, OUTPUTS, STRIDE, UNIT_PIXELS, Weights, run
 
 MODEL_FOLDER = Path(__file__).resolve().parents[2] / "supabase/functions/count-pills/model"
-WEIGHTS_FILE = "weights.generated.ts"
 HEADER = (
     "// Written by training/fit/train.py.\n"
     "import type { Weights } from './weights.ts';\n\n"
@@ -24,17 +23,23 @@ MAX_SHIFT = 13
 WINOGRAD_GAIN = 2.25
 
 
+def path_of(network: str, folder: Path) -> Path:
+    return folder / f"{network}.generated.ts"
+
+
 @torch.no_grad()
-def save(weights: Weights, folder: Path) -> None:
+def save(weights: Weights, path: Path) -> None:
     layers = []
     for layer, filters, biases in zip(LAYERS, weights[::2], weights[1::2], strict=True):
         shift = min(MAX_SHIFT, math.floor(math.log2(32767 / WINOGRAD_GAIN / filters.abs().max().item())))
-        whole = (filters * 2**shift).round().cpu().numpy().astype("<i2")
+        steps = (filters.abs().amax(1, keepdim=True) * 2**shift / 127).ceil().clamp(min=1)
+        whole = (filters * 2**shift / steps).round().cpu().numpy().astype("i1")
         layers.append(
             asdict(layer)
             | {
                 "shift": shift,
                 "biases": (biases * 2 ** (shift + FRACTION_BITS)).round().long().tolist(),
+                "steps": steps.flatten().long().tolist(),
                 "filters": base64.b64encode(whole.tobytes()).decode(),
             }
         )
@@ -45,15 +50,17 @@ def save(weights: Weights, folder: Path) -> None:
         "fractionBits": FRACTION_BITS,
         "layers": layers,
     }
-    (folder / WEIGHTS_FILE).write_text(f"{HEADER}{json.dumps(model)};\n")
+    path.write_text(f"{HEADER}{json.dumps(model)};\n")
 
 
-def load(folder: Path) -> Weights:
-    model = json.loads((folder / WEIGHTS_FILE).read_text().removeprefix(HEADER).removesuffix(";\n"))
+def load(path: Path) -> Weights:
+    model = json.loads(path.read_text().removeprefix(HEADER).removesuffix(";\n"))
     weights = []
     for layer, saved in zip(LAYERS, model["layers"], strict=True):
-        whole = torch.tensor(np.frombuffer(base64.b64decode(saved["filters"]), "<i2"))
-        weights.append(whole.view(layer.outputs, -1) / 2 ** saved["shift"])
+        whole = torch.tensor(np.frombuffer(base64.b64decode(saved["filters"]), "i1"))
+        weights.append(
+            whole.view(layer.outputs, -1) * torch.tensor(saved["steps"])[:, None] / 2 ** saved["shift"]
+        )
         weights.append(torch.tensor(saved["biases"]) / 2 ** (saved["shift"] + model["fractionBits"]))
     return weights
 

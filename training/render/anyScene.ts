@@ -1,13 +1,13 @@
 import { anyTray } from './anyTray';
 import type { Piece } from './body';
 import { Camera, type Frame } from './camera';
-import { anyClutter, crumb, keypad } from './clutter';
+import { anyClutter, crumb, keypad, lookalike } from './clutter';
 import { blend, offWhite, type Colour } from './colour';
 import { anyExposure } from './exposure';
 import { bodyAt } from './footprint';
 import { pour, type Area, type Pouring } from './layout';
 import { anyLighting } from './lighting';
-import { anyMaterial, groundColour, looped, plain, print, type Material } from './materials';
+import { anyMaterial, groundColour, markedMaterial, plain, type Material } from './materials';
 import { scaled, times } from './maths';
 import { Product } from './product';
 import type { Random } from './random';
@@ -22,22 +22,28 @@ const SHAPES = {
 };
 
 /**
- * The chance of each thing in a scene. `tidy` is a pharmacist who takes care. `cluttered` and `office` teach
- * what is no pill, `strewn` that a thing which lies alone may still be one, and `jostled` and `heaped` what one
- * looks like under another and under many.
+ * The chance of each thing in a scene. `tidy` is a pharmacist who takes care. `cluttered`, `office` and
+ * `littered` teach what is no pill, `strewn` that a thing which lies alone may still be one, and `jostled` and
+ * `heaped` what one looks like under another and under many. `tumbled` stands many pieces on edge, and `paired`
+ * lays many halves face to face.
  */
 const SETTINGS = {
   any: { alike: 0.2, tray: 0.5, clutter: 0.4, riding: 0.25 },
   tidy: { alike: 0, tray: 1, clutter: 0, riding: 0 },
   cluttered: { alike: 0, tray: 0.2, clutter: 0.8, riding: 0 },
   office: { alike: 0.4, tray: 0.6, clutter: 1, riding: 0 },
+  littered: { alike: 0.1, tray: 0.2, clutter: 1, riding: 0 },
   strewn: { alike: 0.6, tray: 0.3, clutter: 0.25, riding: 0 },
   jostled: { alike: 0.25, tray: 0.4, clutter: 0.15, riding: 1 },
   heaped: { alike: 0.4, tray: 0.3, clutter: 0.1, riding: 1 },
+  tumbled: { alike: 0.15, tray: 0.4, clutter: 0, riding: 0.1 },
+  paired: { alike: 0.15, tray: 0.4, clutter: 0, riding: 0 },
 };
 
+export type Setting = keyof typeof SETTINGS;
+
 export interface SceneBrief {
-  setting?: keyof typeof SETTINGS;
+  setting?: Setting;
   frame: Frame;
   contents: keyof typeof SHAPES;
   /** How many pills to pour. Fewer land if there is no room. */
@@ -47,9 +53,9 @@ export interface SceneBrief {
   backdrops?: ((random: Random) => Material)[];
 }
 
-function anyPieces(random: Random, { contents, count }: SceneBrief): Piece[] {
+function anyPieces(random: Random, { contents, count, setting }: SceneBrief): Piece[] {
   const product = (from: SceneBrief['contents'], size: number) =>
-    Product.random(random, random.weighted(SHAPES[from] as typeof SHAPES.mixed), size);
+    Product.random(random, random.weighted(SHAPES[from] as typeof SHAPES.mixed), size, setting === 'tumbled');
   if (contents === 'mixed') {
     const products = times(random.int(2, 9), () => product(contents, random.scale(0.55, 1.7)));
     // Either an even mix, or one medicine with a few strays in it.
@@ -57,12 +63,15 @@ function anyPieces(random: Random, { contents, count }: SceneBrief): Piece[] {
     return times(count, () => (random.chance(strays) ? random.pick(products) : products[0]).whole(random));
   }
   const only = product(contents, 1);
-  const halves = contents === 'halves' ? random.scale(0.05, 1.3) : 0;
+  const fewest = setting === 'paired' ? 0.5 : setting === 'tumbled' ? 0.12 : 0.05;
+  const halves = contents === 'halves' ? random.scale(fewest, 1.3) : 0;
   return times(count, () => (random.chance(halves) ? only.half(random) : only.whole(random)));
 }
 
 function anyPouring(random: Random, { whole, setting = 'any' }: SceneBrief): Pouring {
   if (setting === 'strewn') return { touching: 0, settling: 1, aligned: 0, riding: 0, heaps: 1 };
+  if (setting === 'paired')
+    return { touching: random.next(), settling: 5, aligned: 0.3, riding: 0, heaps: 2, paired: 0.85 };
   if (setting === 'heaped') {
     return {
       touching: random.range(0.8, 1),
@@ -154,17 +163,16 @@ export function anyScene(random: Random, brief: SceneBrief): Scene {
   const bare = setting === 'tidy' || (!hasTray && (alike || random.chance(0.25)));
   const desk = bare
     ? plain(random, floorColour ?? groundColour(random))
-    : setting === 'cluttered' && random.chance(0.4)
-      ? random.pick([print, print, looped])(random)
+    : setting === 'cluttered' && random.chance(0.6)
+      ? markedMaterial(random)
       : anyMaterial(random, backdrops);
   const tray = hasTray ? anyTray(random, frame, whole, desk, floorColour) : undefined;
   const area = areaInView(random, camera, whole, tray);
 
-  const clutter = times(
-    random.chance(chances.clutter) ? random.int(1, tray ? 5 : 2) : 0,
-    area.anyPoint,
-  ).flatMap(({ x, y }) => {
-    const parts = (setting === 'office' ? keypad : anyClutter)(random, x, y);
+  const things = random.chance(chances.clutter) ? random.int(1, tray ? 5 : 2) : 0;
+  const makeThing = setting === 'office' ? keypad : setting === 'littered' ? lookalike : anyClutter;
+  const clutter = times(setting === 'littered' ? 4 + things : things, area.anyPoint).flatMap(({ x, y }) => {
+    const parts = makeThing(random, x, y);
     return tray && random.chance(0.85)
       ? parts.filter((spot) => tray.beyond(spot.x, spot.y) > tray.design.wall)
       : parts;

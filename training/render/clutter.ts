@@ -19,7 +19,7 @@ import type { Random } from './random';
 import { Solid, type Form } from './solid';
 
 // Things that are not pills. Each maker returns the parts of one thing, about the origin.
-type Maker = (random: Random) => Spot[];
+type Maker = (random: Random, scale?: number) => Spot[];
 
 const flat = (form: Form, coat: Coat): Footprint =>
   footprintOf({ solid: new Solid(form), coat, attitude: rotation(0) });
@@ -40,23 +40,31 @@ const rod = (halfLength: number, radius: number): Form => ({
 
 const metal = (colour: Colour): Coat => ({ colourAt: () => colour, gloss: 1, metal: true });
 
-const bottleCap: Maker = (random) => {
-  const radius = random.range(1.4, 3);
+const bottleCap: Maker = (random, scale = 1) => {
+  const radius = scale * random.range(1.4, 3);
   const colour = random.pick([offWhite, offWhite, anyColour])(random);
   const ribs = random.int(24, 60);
   const letters = code(random, radius * 0.6, radius * 0.45);
-  const form = { ...slab(radius, radius, radius * random.range(0.25, 0.45)), wall: random.pick([0, 0.16]) };
+  const form = {
+    ...slab(radius, radius, radius * random.range(0.25, 0.45)),
+    edge: scale * 0.1,
+    wall: scale * random.pick([0, 0.16]),
+  };
   const coat: Coat = {
     colourAt: ([x, y]) =>
-      scaled(colour, length(x, y) > radius - 0.1 ? 0.78 + 0.22 * Math.sin(Math.atan2(y, x) * ribs) : 1),
+      scaled(
+        colour,
+        length(x, y) > radius - scale * 0.1 ? 0.78 + 0.22 * Math.sin(Math.atan2(y, x) * ribs) : 1,
+      ),
     gloss: random.range(0.1, 0.6),
-    stamp: (x, y) => 0.5 * letters(x, y) + smoothstep(0.06, 0, Math.abs(length(x, y) - radius * 0.85)),
+    stamp: (x, y) =>
+      0.5 * letters(x, y) + smoothstep(scale * 0.06, 0, Math.abs(length(x, y) - radius * 0.85)),
   };
   return [part(flat(form, coat))];
 };
 
-const screws: Maker = (random) => {
-  const radius = random.range(0.2, 0.5);
+const screws: Maker = (random, scale = 1) => {
+  const radius = scale * random.range(0.2, 0.5);
   const crossed = random.chance(0.7);
   const colour = steelColour(random);
   const inSlot = (x: number, y: number) => roundedBox(x, y, radius * 0.65, radius * 0.15, 0) < 0;
@@ -71,13 +79,15 @@ const screws: Maker = (random) => {
   return times(random.int(1, 3), (index) => part(head, index * spacing));
 };
 
-const coin: Maker = (random) => {
-  const radius = random.range(0.9, 1.6);
+const coin: Maker = (random, scale = 1) => {
+  const radius = scale * random.range(0.9, 1.6);
   const colour = random.chance(0.6) ? steelColour(random) : hsv(random.range(0.05, 0.13), 0.5, 0.6);
   const face = code(random, radius * 0.6, radius * 0.5);
   const stamp = (x: number, y: number) =>
-    face(x, y) + 0.4 * noise(x * 9, y * 9) + smoothstep(0.1, 0, Math.abs(length(x, y) - radius * 0.88));
-  return [part(flat(slab(radius, radius, 0.08), { ...metal(colour), stamp }))];
+    face(x, y) +
+    0.4 * noise((x * 9) / scale, (y * 9) / scale) +
+    smoothstep(scale * 0.1, 0, Math.abs(length(x, y) - radius * 0.88));
+  return [part(flat(slab(radius, radius, scale * 0.08), { ...metal(colour), stamp }))];
 };
 
 const keyboard: Maker = (random) => {
@@ -139,8 +149,8 @@ export function keypad(random: Random, x: number, y: number): Spot[] {
   return placed(keys, x, y, random.int(0, TURNS - 1));
 }
 
-const fingers: Maker = (random) => {
-  const radius = random.range(0.6, 1.2);
+const fingers: Maker = (random, scale = 1) => {
+  const radius = scale * random.range(0.6, 1.2);
   const halfLength = radius * random.range(4, 7);
   const skin = skinColour(random);
   const nail = random.pick([skin, blend(skin, hsv(0.98, 0.15, 0.95), random.range(0.3, 0.8))]);
@@ -209,6 +219,18 @@ export function anyClutter(random: Random, x: number, y: number): Spot[] {
     anySpatula,
   ]);
   return placed(make(random), x, y, random.int(0, TURNS - 1));
+}
+
+/** A thing with a pill's outline, brought to a pill's size as the counter's zoom brings it. */
+export function lookalike(random: Random, x: number, y: number): Spot[] {
+  const sizes = new Map([
+    [bottleCap, 0.24],
+    [screws, 1.3],
+    [coin, 0.4],
+    [fingers, 0.6],
+  ]);
+  const make = random.pick([bottleCap, bottleCap, screws, coin, coin, fingers]);
+  return placed(make(random, sizes.get(make)), x, y, random.int(0, TURNS - 1));
 }
 
 /** A chip of a tablet, far too small to count. */

@@ -32,6 +32,8 @@ export interface Pouring {
   /** Whether those pile up on one another too, as when a bottle is tipped out in one place. */
   piled?: boolean;
   heaps: number;
+  /** The share of halves that lie face to face with the one before, if not the usual few. */
+  paired?: number;
 }
 
 const TRIES = 600;
@@ -106,14 +108,14 @@ export function pour(
   function facingItsTwin(footprint: Footprint): Spot | undefined {
     const twin = lying.at(-1);
     const bothHalves = twin?.footprint.piece.pill?.kind === 'half' && footprint.piece.pill?.kind === 'half';
-    if (!bothHalves || !random.chance(0.3 * pouring.touching)) return undefined;
+    if (!bothHalves || !random.chance(pouring.paired ?? 0.3 * pouring.touching)) return undefined;
     const turn = twin.turn + TURNS / 2 + random.int(-4, 4);
     const spot = beside(
       twin,
       footprint,
       turn,
       twin.turn * TURN + random.around(0.6),
-      random.range(1.08, 1.4),
+      pouring.paired ? random.range(1, 1.15) : random.range(1.08, 1.4),
     );
     return fits(spot) ? spot : undefined;
   }

@@ -117,7 +117,7 @@ function stone(random: Random): Material {
   );
 }
 
-export function print(random: Random): Material {
+function print(random: Random): Material {
   const letters = text(random, 0.2);
   const page: Field = (x, y) =>
     Math.floor(y) & 1 && noise(x / 14, Math.floor(y) / 5) > -0.3 ? letters(x, y) : 0;
@@ -140,7 +140,7 @@ function ruled(random: Random): Material {
 }
 
 /** Wire binding, cables and handwriting, whose loops enclose gaps as large as pills. */
-export function looped(random: Random): Material {
+function looped(random: Random): Material {
   const [halfX, halfY] = [random.range(0.4, 1.1), random.range(0.5, 1.3)];
   const [width, rows] = [random.scale(0.04, 0.2), random.range(3, 9)];
   const loops: Field = (x, y) => {
@@ -204,6 +204,10 @@ function jumble(random: Random): Material {
     random.pick([wood, print, steel])(random),
   );
 }
+
+/** A ground full of marks as large as pills. Rings are left out, since faint tablets would be taken for them. */
+export const markedMaterial = (random: Random): Material =>
+  random.pick([print, print, print, looped, dotted, blotched])(random);
 
 /** Any surface that pills or a tray may lie on. `extras` are further choices, such as photos of desks. */
 export function anyMaterial(random: Random, extras: ((random: Random) => Material)[]): Material {

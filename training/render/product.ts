@@ -22,9 +22,9 @@ export class Product {
     this.solid = new Solid(form);
   }
 
-  static random(random: Random, shape: PillShape, size: number): Product {
+  static random(random: Random, shape: PillShape, size: number, tumbled = false): Product {
     const form = pillForm(random, shape, size);
-    const upended = random.chance(0.4) ? random.scale(0.02, 0.25) : 0;
+    const upended = tumbled ? random.range(0.2, 0.7) : random.chance(0.4) ? random.scale(0.02, 0.25) : 0;
     return new Product(shape, form, pillCoat(random, shape, form.outline), upended);
   }
 

@@ -87,6 +87,18 @@ test.each([1, 2, 3])('heap %i, which may hide a pill, is not counted in silence'
   );
 });
 
+test('most bottle caps, coins and screws as large as pills get no marker', async () => {
+  const frame = { width: 480, height: 360, pillPixels: 60 };
+  let markers = 0;
+  for (let seed = 1; seed <= 6; seed++) {
+    const brief = { frame, contents: 'tablets', setting: 'littered', count: 0, whole: true } as const;
+    const litter = render(anyScene(new Random(seed), brief));
+    markers += (await count(await toSharp(litter).jpeg().toBuffer(), 'half')).detections.length;
+  }
+  // Each scene has five to nine such things, of which the finder alone counts about two.
+  expect(markers).toBeLessThanOrEqual(6);
+});
+
 test('an empty tray has no pills', async () => {
   const { jpeg } = await trayPhoto({ seed: 3, ...small });
   expect(await count(jpeg, 'half')).toEqual({ detections: [], doubts: [], warnings: [] });

@@ -1,10 +1,10 @@
 import { COUNT_LIMITS, PILL_KINDS, type Box, type PillKind } from '../contract.ts';
-import { runNetwork, type Cells } from '../model/network.ts';
+import type { Cells, Network } from '../model/network.ts';
 import { pitchOf, type View } from '../model/view.ts';
-import { weights } from '../model/weights.generated.ts';
-import type { Output } from '../model/weights.ts';
+import type { Output, Weights } from '../model/weights.ts';
 import type { Photo } from '../photo/decodeJpeg.ts';
-import { chanceOf, HeatMap, type Point } from './heatMap.ts';
+import { HeatMap, type Point } from './heatMap.ts';
+import { chanceOf } from './odds.ts';
 
 /** Something that may be a pill. Lengths are in pixels of the photo. */
 export interface Candidate extends Box {
@@ -29,10 +29,17 @@ const SAME_PILL = 0.2;
 const CLEAR_DIP = 0.5;
 /** A rounded shape whose box takes more of the photo than this is the tray itself. */
 const LARGEST_PILL = 0.43;
+/** The share of a pill's box that may lie outside the photo, since boxes are not exact. */
+const OVERHANG = 0.1;
 
 export const isCounted = ({ score }: Candidate) => score >= COUNT_LIMITS.minScore;
 
 export const isSure = ({ score }: Candidate) => score >= 0.9;
+
+export const isHalf = ({ kinds }: Candidate) => kinds.half > 0.5;
+
+export const isCutOff = ({ x, y, w, h }: Candidate, { width, height }: Photo) =>
+  Math.min(x / w, y / h, (width - x) / w, (height - y) / h) < 0.5 - OVERHANG;
 
 export const closestCallFirst = (a: Candidate, b: Candidate) =>
   Math.abs(a.score - COUNT_LIMITS.minScore) - Math.abs(b.score - COUNT_LIMITS.minScore);
@@ -40,7 +47,7 @@ export const closestCallFirst = (a: Candidate, b: Candidate) =>
 export const sizesApart = (a: Candidate, b: Candidate) =>
   Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2) / Math.max(a.size, b.size);
 
-function candidateAt(cells: Cells, heat: HeatMap, peak: Point, view: View): Candidate {
+function candidateAt(weights: Weights, cells: Cells, heat: HeatMap, peak: Point, view: View): Candidate {
   const said = (output: Output) => cells.reader(output)(peak.column >> 1, peak.row >> 1);
   const pixels = (output: Output, pitch: number) =>
     weights.unitPixels * Math.exp(said(output)) * Math.abs(pitch);
@@ -70,13 +77,13 @@ function distinctness(heat: HeatMap, peak: Peak, stronger: Peak): number {
   return Math.max(0, Math.min(1, dip / CLEAR_DIP));
 }
 
-/** One candidate for each hill of the network's heat map for a view, the strongest first. */
-export function candidatesIn(photo: Photo, view: View): Candidate[] {
-  const cells = runNetwork(photo, view);
+/** One candidate for each hill of a network's heat map for a view, the strongest first. */
+export function candidatesIn(network: Network, photo: Photo, view: View): Candidate[] {
+  const cells = network.run(photo, view);
   const heat = new HeatMap(cells);
   const peaks = heat
     .peaksAbove(WEAKEST)
-    .map((point) => ({ point, candidate: candidateAt(cells, heat, point, view) }));
+    .map((point) => ({ point, candidate: candidateAt(network.weights, cells, heat, point, view) }));
   const distinct: Peak[] = [];
   for (const peak of peaks.sort((a, b) => b.candidate.score - a.candidate.score)) {
     peak.candidate.score *= distinct.reduce(

@@ -1,4 +1,5 @@
 import { sizesApart, type Candidate } from './candidates.ts';
+import { closestPairs } from './closestPairs.ts';
 import type { Look } from './looks.ts';
 
 /** One thing, as each look found it. */
@@ -13,21 +14,18 @@ const SIZE_RATIO = 2;
 /** The pixels that a pill may take in a look before that look's word on it counts for less. */
 const CLEAR = { fewest: 22, most: 56 };
 
-const mayBeOne = (a: Candidate, b: Candidate) =>
-  sizesApart(a, b) < DRIFT && Math.max(a.size / b.size, b.size / a.size) < SIZE_RATIO;
+/** How many sizes apart two sightings are, or `Infinity` if they cannot be of one thing. */
+export function disagreement(a: Candidate, b: Candidate): number {
+  const apart = sizesApart(a, b);
+  return apart < DRIFT && Math.max(a.size / b.size, b.size / a.size) < SIZE_RATIO ? apart : Infinity;
+}
 
 /** Each of a look's candidates joins the nearest group that has none from that look yet, or starts its own. */
 function joined(groups: Group[], look: Look): Group[] {
-  const pairs = groups.flatMap((group) =>
-    look.found
-      .filter((candidate) => mayBeOne(group.first, candidate))
-      .map((candidate) => ({ group, candidate, apart: sizesApart(group.first, candidate) })),
-  );
-  const single = new Set(look.found);
-  for (const { group, candidate } of pairs.sort((a, b) => a.apart - b.apart)) {
-    if (!group.sightings.has(look) && single.delete(candidate)) group.sightings.set(look, candidate);
-  }
-  return [...groups, ...[...single].map((first) => ({ first, sightings: new Map([[look, first]]) }))];
+  const pairs = closestPairs(look.found, groups, (candidate, { first }) => disagreement(first, candidate));
+  for (const [candidate, group] of pairs) group.sightings.set(look, candidate);
+  const single = look.found.filter((candidate) => !pairs.has(candidate));
+  return [...groups, ...single.map((first) => ({ first, sightings: new Map([[look, first]]) }))];
 }
 
 function trustIn(look: Look, candidate: Candidate): number {

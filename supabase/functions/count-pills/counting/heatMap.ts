@@ -1,5 +1,6 @@
 import type { Cells } from '../model/network.ts';
 import { HEATS } from '../model/weights.ts';
+import { chanceOf, logOddsOf } from './odds.ts';
 
 /** A place on the heat map, which has two points across and two down for each of the network's cells. */
 export interface Point {
@@ -9,8 +10,6 @@ export interface Point {
 
 /** A peak is the highest point within this many others. */
 const REACH = 2;
-
-export const chanceOf = (logOdds: number) => 1 / (1 + Math.exp(-logOdds));
 
 /** The chance of a pill's middle at each point of a view. */
 export class HeatMap {
@@ -36,7 +35,7 @@ export class HeatMap {
   }
 
   peaksAbove(score: number): Point[] {
-    const least = Math.log(score / (1 - score));
+    const least = logOddsOf(score);
     const peaks: Point[] = [];
     for (let row = 0; row < this.rows; row++) {
       for (let column = 0; column < this.columns; column++) {

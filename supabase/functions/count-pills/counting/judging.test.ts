@@ -6,6 +6,7 @@ import { doubtsAmong } from './doubts.ts';
 import { kindOf } from './kinds.ts';
 import { weighedByLikeness } from './likeness.ts';
 import type { Look } from './looks.ts';
+import { withVerdicts } from './verdicts.ts';
 
 const SIZE = 30;
 const halfBy = (half: number) => ({ kinds: { whole: 1 - half, half, capsule: 0 } });
@@ -88,6 +89,36 @@ describe('consensus', () => {
   });
 });
 
+describe("the inspector's verdict", () => {
+  const judged = (candidates: Candidate[], seen: Candidate[]) =>
+    withVerdicts(candidates, new Set(candidates), seen);
+
+  test('confirms a near miss, and turns down a weak mark where it sees nothing', () => {
+    const weak = [pill(0, { score: 0.35 }), pill(2, { score: 0.7 })];
+    expect(judged(weak, [pill(0)]).map(isCounted)).toEqual([true, false]);
+  });
+
+  test('never removes a sure pill without a doubt', () => {
+    for (let percent = 90; percent <= 100; percent++)
+      expect(doubtsAmong(judged([pill(0, { score: percent / 100 })], []))).toHaveLength(1);
+  });
+
+  test('keeps the stronger of two marks on one pill, though it sees that pill nearer the weaker', () => {
+    const marks = [pill(0, { score: 0.9 }), pill(0.3, { score: 0.55 })];
+    expect(judged(marks, [pill(0.18)]).map(isCounted)).toEqual([true, false]);
+  });
+
+  test('settles whether a piece is a half', () => {
+    const [piece] = judged([pill(0, halfBy(0.4))], [pill(0, halfBy(0.99))]);
+    expect(kindOf(piece, 'half')).toEqual({ kind: 'half' });
+    expect(doubtsAmong([piece])).toEqual([]);
+  });
+
+  test('leaves alone the pills that it was not shown', () => {
+    expect(withVerdicts(row, new Set([row[0]]), [pill(0)]).slice(1)).toEqual(row.slice(1));
+  });
+});
+
 describe('likeness', () => {
   /** What becomes of a dark candidate at the end of a row of pills with the given grey levels. */
   function darkAmong(levelOf: (place: number) => number, score: number): Candidate {
@@ -105,9 +136,30 @@ describe('likeness', () => {
     expect(isCounted(darkAmong(() => 230, 0.95))).toBe(true);
   });
 
-  test('a weak pill that is just like the sure ones is no doubt, but a near miss stays one', () => {
+  test('a weak pill that is just like the sure ones is no doubt, but a near miss that touches one stays one', () => {
     expect(doubtsAmong([darkAmong(() => 70, 0.65)])).toEqual([]);
     expect(darkAmong(() => 70, 0.42).score).toBeCloseTo(0.42);
+  });
+
+  /** What becomes of a lone candidate beyond a row of white pills, each of which casts a shadow. */
+  function loneBeyond(shadow: number, score: number): Candidate {
+    const width = 45 * SIZE;
+    const data = Uint8ClampedArray.from({ length: width * 4 }, (_, at) => {
+      const x = at >> 2;
+      return x % (2 * SIZE) < 0.8 * SIZE ? 230 : 230 - (x < 40 * SIZE ? 80 : shadow);
+    });
+    const spaced = row.map((_, place) => pill(2 * place));
+    return weighedByLikeness({ width, height: 1, data }, [...spaced, pill(42, { score })])[20];
+  }
+
+  test('a near miss that lies apart and is just like the sure pills is counted', () => {
+    expect(isCounted(loneBeyond(80, 0.42))).toBe(true);
+  });
+
+  test('a mark of their colour and size, but far fainter, is a doubt and is not counted', () => {
+    const hair = loneBeyond(10, 0.65);
+    expect(isCounted(hair)).toBe(false);
+    expect(doubtsAmong([hair])).toEqual([hair]);
   });
 
   test('a weak mark with no sure pill in the photo is a doubt, and is not counted', () => {

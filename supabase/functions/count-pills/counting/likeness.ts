@@ -1,5 +1,5 @@
-import { colourAt, colourDistance } from '../photo/colour.ts';
 import type { Photo } from '../photo/decodeJpeg.ts';
+import { colourOf, contrastOf, differenceFrom } from './appearance.ts';
 import { isCounted, isSure, sizesApart, type Candidate } from './candidates.ts';
 import { median, quantile } from './quantile.ts';
 
@@ -8,10 +8,15 @@ const MOST_EXAMPLES = 60;
 /** Light changes across a tray, so a candidate is compared with this many of the nearest examples. */
 const NEIGHBOURS = 8;
 /** The most that an odd colour divides a candidate's odds by. A stray pill that the network is sure of survives it. */
-const PENALTY = 6;
-/** What being like them in colour and size multiplies a counted pill's odds by. A near miss may be a second mark on one. */
+const PENALTY = 2;
+/** What being like them in colour and size multiplies a candidate's odds by. */
 const REWARD = 2;
 const SIZE_SLACK = 0.15;
+/** A near miss within this many sizes of a counted pill may be a second mark on it, and so gains nothing. */
+const CLEAR = 1.3;
+/** A mark with under this share of the sure pills' contrast, such as a hair or a ring, has its odds divided. */
+const FAINT_SHARE = 0.4;
+const FAINT_PENALTY = 3;
 /** What odds are divided by where no pill is sure. Any more, and a plain tablet that lies alone is lost. */
 const NONE_SURE = 2;
 /** Divides them further where even the best is weak, so that marks under 0.5 on an empty tray are no doubts. */
@@ -27,20 +32,8 @@ const withOddsOver = (candidate: Candidate, divisor: number): Candidate => ({
   score: candidate.score / (candidate.score + (1 - candidate.score) * divisor),
 });
 
-/** The median of five points, so that print and highlights do not count. */
-function colourOf(photo: Photo, { x, y, size }: Candidate): number[] {
-  const samples = [
-    [0, 0],
-    [1, 0],
-    [-1, 0],
-    [0, 1],
-    [0, -1],
-  ].map(([dx, dy]) => colourAt(photo, x + (dx * size) / 6, y + (dy * size) / 6));
-  return [0, 1, 2].map((channel) => median(samples.map((sample) => sample[channel])));
-}
-
 /**
- * Favours candidates that are like the sure pills over those that are not, such as reflections and screws.
+ * Favours candidates that are like the sure pills over those that are not, such as reflections, screws and hairs.
  * Colour is judged by how much those pills differ from one another, so on a mixed tray none is odd.
  */
 export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candidate[] {
@@ -61,10 +54,7 @@ export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candid
       .map((example) => ({ colour: example.colour, apart: sizesApart(example.candidate, candidate) }))
       .sort((a, b) => a.apart - b.apart)
       .slice(0, NEIGHBOURS)
-      .map(
-        ({ colour: other, apart }) =>
-          colourDistance(colour, other) / (Math.hypot(...other) + 40) / drift(apart),
-      );
+      .map(({ colour: other, apart }) => differenceFrom(other, colour) / drift(apart));
     return { candidate, oddness: quantile(differences, 0.3) };
   });
   const usual =
@@ -74,9 +64,20 @@ export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candid
       0.9,
     );
   const usualSize = median(sure.map(({ candidate }) => candidate.size));
+  const counted = candidates.filter(isCounted);
+  const faint =
+    FAINT_SHARE *
+    quantile(
+      examples.map(({ candidate }) => contrastOf(photo, candidate)),
+      0.25,
+    );
   return measured.map(({ candidate, oddness }) => {
+    if (!isSure(candidate) && contrastOf(photo, candidate) < faint)
+      return withOddsOver(candidate, FAINT_PENALTY);
     const isAlike =
-      isCounted(candidate) && oddness < usual && Math.abs(candidate.size / usualSize - 1) < SIZE_SLACK;
+      oddness < usual &&
+      Math.abs(candidate.size / usualSize - 1) < SIZE_SLACK &&
+      (isCounted(candidate) || counted.every((pill) => sizesApart(pill, candidate) > CLEAR));
     const divisor = isAlike ? 1 / REWARD : PENALTY ** Math.max(0, Math.min(1, oddness / usual - 1.5));
     return withOddsOver(candidate, divisor);
   });

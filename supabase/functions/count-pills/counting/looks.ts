@@ -1,3 +1,5 @@
+import { weights } from '../model/finder.generated.ts';
+import { Network } from '../model/network.ts';
 import { span } from '../model/view.ts';
 import type { Photo } from '../photo/decodeJpeg.ts';
 import { candidatesIn, type Candidate } from './candidates.ts';
@@ -10,6 +12,8 @@ export interface Look {
   /** Whether it had a good view of the place where a candidate lies. */
   sees(candidate: Candidate): boolean;
 }
+
+const finder = new Network(weights);
 
 /** The pill size that the network knows best. */
 export const BEST_PILL_PIXELS = 28;
@@ -40,7 +44,7 @@ export class Viewer {
     this.sparePixels -= x.pixels * y.pixels;
     return {
       zoom,
-      found: candidatesIn(this.photo, { x, y }),
+      found: candidatesIn(finder, this.photo, { x, y }),
       sees: (candidate) => isWellInside(candidate, patch, SURROUNDINGS / zoom, this.photo),
     };
   }

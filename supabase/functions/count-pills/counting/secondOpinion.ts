@@ -1,4 +1,4 @@
-import { closestCallFirst, isCounted, isSure, type Candidate } from './candidates.ts';
+import { closestCallFirst, isCounted, isHalf, isSure, type Candidate } from './candidates.ts';
 import { BEST_PILL_PIXELS, MAX_LOOK_PIXELS, MAX_ZOOM, type Look, type Viewer } from './looks.ts';
 import { patchesAround } from './patches.ts';
 import { median } from './quantile.ts';
@@ -19,7 +19,7 @@ const USUAL: Angle[] = [
 ];
 /** With few pills to go by, the zoom may have been set by a coin or a bottle cap, which shows from close by. */
 const CLOSE_UP: Angle = { closer: 2, mirrorX: true };
-const FEW = 10;
+export const FEW = 10;
 /** A pill of fewer pixels than this, as among larger ones, is looked at with a zoom of its own. */
 const SMALL_PILL_PIXELS = 18;
 /** How far a look reaches around a candidate, in the network's pixels. */
@@ -39,7 +39,7 @@ export function secondOpinion(viewer: Viewer, candidates: Candidate[], zoom: num
 
   const areFew = candidates.filter(isSure).length < FEW;
   // Two halves face to face can pass for a sure whole, so where there are halves every pill is unsettled.
-  const hasHalves = candidates.some((each) => isCounted(each) && each.kinds.half > 0.5);
+  const hasHalves = candidates.some((each) => isCounted(each) && isHalf(each));
   const unsettled = candidates
     .filter(({ score, kinds }) => score > 0.2 && (areFew || hasHalves || score < 0.8 || kinds.half > 0.1))
     .sort(closestCallFirst);

@@ -1,7 +1,7 @@
 import type { CountWarning } from '../contract.ts';
 import { colourAt } from '../photo/colour.ts';
 import type { Photo } from '../photo/decodeJpeg.ts';
-import type { Candidate } from './candidates.ts';
+import { isCutOff, type Candidate } from './candidates.ts';
 import { median, quantile } from './quantile.ts';
 import { sharpness } from './sharpness.ts';
 
@@ -10,8 +10,6 @@ const BLURRED = 0.45;
 /** Of 255, for the brightest parts: white pills on a black mat are well lit. */
 const DARK = 50;
 const FAR_PILL_PIXELS = 16;
-/** The share of a pill's box that may lie outside the photo, since boxes are not exact. */
-const OVERHANG = 0.1;
 
 function brightest(photo: Photo, pills: Candidate[]): number {
   const { width, height } = photo;
@@ -23,13 +21,11 @@ function brightest(photo: Photo, pills: Candidate[]): number {
 }
 
 export function warningsFor(photo: Photo, pills: Candidate[]): CountWarning[] {
-  const isCutOff = ({ x, y, w, h }: Candidate) =>
-    Math.min(x / w, y / h, (photo.width - x) / w, (photo.height - y) / h) < 0.5 - OVERHANG;
   const faults: Record<CountWarning, boolean> = {
     blurred: sharpness(photo, pills) < BLURRED,
     too_dark: brightest(photo, pills) < DARK,
     too_far: median(pills.map(({ size }) => size)) < FAR_PILL_PIXELS,
-    cut_off: pills.some(isCutOff),
+    cut_off: pills.some((pill) => isCutOff(pill, photo)),
   };
   return (Object.keys(faults) as CountWarning[]).filter((warning) => faults[warning]);
 }

@@ -12,7 +12,7 @@ export class Arena {
     return this.blocks.at(-1)?.end ?? this.floor;
   }
 
-  /** The address of that many zero bytes. */
+  /** The address of that many bytes, which hold whatever was there before. */
   allocate(bytes: number): number {
     const aligned = Math.ceil(bytes / 16) * 16;
     let start = this.floor;
@@ -22,7 +22,6 @@ export class Arena {
     this.blocks.splice(index, 0, { start, end: start + aligned });
     const short = start + aligned - kernel.memory.buffer.byteLength;
     if (short > 0) kernel.memory.grow(Math.ceil(short / PAGE_BYTES));
-    new Uint8Array(kernel.memory.buffer, start, aligned).fill(0);
     return start;
   }
 

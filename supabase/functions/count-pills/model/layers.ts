@@ -2,7 +2,6 @@ import { Buffer } from 'node:buffer';
 import { Arena } from './arena.ts';
 import { FeatureMap } from './featureMap.ts';
 import { kernel } from './kernel.ts';
-import { weights } from './weights.generated.ts';
 import type { Layer } from './weights.ts';
 
 /** What stays in the kernel's memory between photos. */
@@ -12,9 +11,9 @@ export const lasting = new Arena(0);
 const isTiled = ({ size, stride }: Pick<Layer, 'size' | 'stride'>) => size === 3 && stride === 1;
 
 /** Lays a layer's filters out as the kernel reads them: inputs in pairs, and outputs in eights padded with zeros. */
-function loaded(layer: Layer) {
+export function loaded(layer: Layer) {
   const outputs = Math.ceil(layer.outputs / 8) * 8;
-  const saved = new Int16Array(new Uint8Array(Buffer.from(layer.filters, 'base64')).buffer);
+  const saved = new Int8Array(Buffer.from(layer.filters, 'base64'));
   const filterLength = saved.length / layer.outputs;
   const groupLength = 16 + filterLength * 8;
   const packed = new Int16Array((outputs / 8) * groupLength);
@@ -24,8 +23,9 @@ function loaded(layer: Layer) {
     // Half a unit more turns the kernel's shift into rounding.
     biases[group / 2 + (output & 7)] = layer.biases[output] + 2 ** (layer.shift - 1);
     const start = group + 16 + (output & 7) * 2;
+    const step = layer.steps[output];
     for (let input = 0; input < filterLength; input++)
-      packed[start + (input >> 1) * 16 + (input & 1)] = saved[next++];
+      packed[start + (input >> 1) * 16 + (input & 1)] = saved[next++] * step;
   }
   const plain = lasting.store(packed);
   if (!isTiled(layer)) return { ...layer, outputs, filters: plain };
@@ -35,14 +35,16 @@ function loaded(layer: Layer) {
   return { ...layer, outputs, filters: transformed };
 }
 
-export const layers = weights.layers.map(loaded);
-const mostChannels = Math.max(...layers.map(({ outputs }) => outputs));
-const zeroCell = lasting.allocate(2 * mostChannels);
-const scratch = lasting.allocate(2048 + 128 * mostChannels);
+export type LoadedLayer = ReturnType<typeof loaded>;
+
+/** As many as any layer has. */
+const MOST_CHANNELS = 96;
+const zeroCell = lasting.store(new Int16Array(MOST_CHANNELS));
+const scratch = lasting.allocate(2048 + 128 * MOST_CHANNELS);
 /** A shift that maps every column to the first. */
 const SAME_CELL = 31;
 
-export function convolve(arena: Arena, layer: (typeof layers)[number], maps: FeatureMap[]): FeatureMap {
+export function convolve(arena: Arena, layer: LoadedLayer, maps: FeatureMap[]): FeatureMap {
   const { inputs, outputs, size, stride } = layer;
   const source = maps[layer.source];
   const target = new FeatureMap(arena, source.width / stride, source.height / stride, outputs);

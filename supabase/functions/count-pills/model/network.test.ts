@@ -1,11 +1,13 @@
 import { expect, test } from 'vitest';
 import type { Photo } from '../photo/decodeJpeg.ts';
-import { runNetwork, type Cells } from './network.ts';
+import { weights } from './finder.generated.ts';
+import { weights as otherWeights } from './inspector.generated.ts';
+import { Network, type Cells } from './network.ts';
 import { probe } from './probe.generated.ts';
 import { span } from './view.ts';
-import { weights } from './weights.generated.ts';
 
 const { width, height } = probe;
+const finder = new Network(weights);
 
 /** The pattern of `save_probe` in training/fit/weights.py. */
 const level = (x: number, y: number, channel: number) =>
@@ -27,7 +29,7 @@ const probed = (cells: Cells) =>
     );
   });
 
-const plain = probed(runNetwork(photoOf(level), { x: span(0, width, 1), y: span(0, height, 1) }));
+const plain = probed(finder.run(photoOf(level), { x: span(0, width, 1), y: span(0, height, 1) }));
 
 test('the kernel gives what PyTorch gave, to within its fixed-point rounding', () => {
   const errors = probe.cells.flat().map((expected, index) => Math.abs(plain[index] - expected));
@@ -37,12 +39,28 @@ test('the kernel gives what PyTorch gave, to within its fixed-point rounding', (
 
 test('a span that runs backwards mirrors the photo', () => {
   const mirrored = photoOf((x, y, channel) => level(width - 1 - x, height - 1 - y, channel));
-  expect(probed(runNetwork(mirrored, { x: span(width, 0, 1), y: span(height, 0, 1) }))).toEqual(plain);
+  expect(probed(finder.run(mirrored, { x: span(width, 0, 1), y: span(height, 0, 1) }))).toEqual(plain);
 });
 
 test('a view of a part sees that part alone', () => {
   const larger = photoOf((x, y, channel) => level(x - 21, y - 9, channel), width + 50, height + 30);
-  expect(probed(runNetwork(larger, { x: span(21, 21 + width, 1), y: span(9, 9 + height, 1) }))).toEqual(
+  expect(probed(finder.run(larger, { x: span(21, 21 + width, 1), y: span(9, 9 + height, 1) }))).toEqual(
     plain,
   );
+});
+
+test('beyond the edge of a photo, a view repeats that edge', () => {
+  const within = (place: number, length: number) => Math.max(0, Math.min(length - 1, place));
+  const [across, down] = [width - 50, height - 30];
+  const padded = photoOf((x, y, channel) => level(within(x - 21, across), within(y - 9, down), channel));
+  expect(
+    probed(
+      finder.run(photoOf(level, across, down), { x: span(-21, width - 21, 1), y: span(-9, height - 9, 1) }),
+    ),
+  ).toEqual(probed(finder.run(padded, { x: span(0, width, 1), y: span(0, height, 1) })));
+});
+
+test('what another network and another view left in memory changes nothing', () => {
+  new Network(otherWeights).run(photoOf(level), { x: span(0, width, 2), y: span(0, height, 1.5) });
+  expect(probed(finder.run(photoOf(level), { x: span(0, width, 1), y: span(0, height, 1) }))).toEqual(plain);
 });

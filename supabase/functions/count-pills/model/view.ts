@@ -2,9 +2,8 @@ import type { Photo } from '../photo/decodeJpeg.ts';
 import type { Arena } from './arena.ts';
 import { FeatureMap } from './featureMap.ts';
 import { kernel } from './kernel.ts';
-import { weights } from './weights.generated.ts';
 
-/** A stretch of the photo along one axis, resized to `pixels`. It runs backwards to mirror the photo. */
+/** A stretch of the photo along one axis, resized to `pixels`. It runs backwards to mirror the photo. Beyond the photo's edge, the edge is repeated. */
 export interface Span {
   from: number;
   to: number;
@@ -30,10 +29,11 @@ export function span(from: number, to: number, zoom: number): Span {
 /** Photo pixels to a pixel of the view; negative in a mirrored one. */
 export const pitchOf = ({ from, to, pixels }: Span) => (to - from) / pixels;
 
-/** A tent filter for each output pixel. Indices count from the span's lower end. */
-function storeTaps(arena: Arena, along: Span) {
+/** A tent filter for each output pixel. Indices count from `start`. */
+function storeTaps(arena: Arena, along: Span, limit: number) {
   const pitch = pitchOf(along);
-  const [start, length] = [Math.min(along.from, along.to), Math.abs(along.to - along.from)];
+  const start = Math.max(0, Math.min(along.from, along.to));
+  const length = Math.min(limit, Math.max(along.from, along.to)) - start;
   const radius = Math.max(1, 0.85 * Math.abs(pitch));
   const count = Math.ceil(2 * radius);
   const indices = new Uint32Array(along.pixels * count * 2);
@@ -52,13 +52,12 @@ function storeTaps(arena: Arena, along: Span) {
   return { address: arena.store(indices), count, start, length };
 }
 
-/** Training shows the network a grey level as (level - 128) / 64. */
-const INPUT_GAIN = 2 ** weights.fractionBits / 64;
-
-export function inputFor(arena: Arena, photo: Photo, view: View): FeatureMap {
+export function inputFor(arena: Arena, photo: Photo, view: View, fractionBits: number): FeatureMap {
+  // Training shows the network a grey level as (level - 128) / 64.
+  const gain = 2 ** fractionBits / 64;
   const input = new FeatureMap(arena, view.x.pixels, view.y.pixels, 4);
-  const columns = storeTaps(arena, view.x);
-  const rows = storeTaps(arena, view.y);
+  const columns = storeTaps(arena, view.x, photo.width);
+  const rows = storeTaps(arena, view.y, photo.height);
   const rowBytes = photo.width * 4;
   const pixels = arena.store(
     photo.data.subarray(rows.start * rowBytes, (rows.start + rows.length) * rowBytes),
@@ -74,13 +73,13 @@ export function inputFor(arena: Arena, photo: Photo, view: View): FeatureMap {
       rows.count,
       columns.address,
       columns.count,
-      INPUT_GAIN,
+      gain,
       input.addressOf(0, y),
       input.width,
     );
   }
   for (let y = 0; y < input.height; y++) {
-    kernel.reliefRow(input.addressOf(0, 0), input.rowBytes, input.width, input.height, y, INPUT_GAIN, line);
+    kernel.reliefRow(input.addressOf(0, 0), input.rowBytes, input.width, input.height, y, gain, line);
   }
   for (const scratch of [columns.address, rows.address, pixels, line]) arena.free(scratch);
   return input;

@@ -10,7 +10,9 @@ export interface Layer {
   /** The fraction bits of the filters. */
   shift: number;
   biases: number[];
-  /** 16-bit whole numbers in base64, by output, row, column and input. */
+  /** What each output's filter is multiplied by. */
+  steps: number[];
+  /** 8-bit whole numbers in base64, by output, row, column and input. */
   filters: string;
 }
 
