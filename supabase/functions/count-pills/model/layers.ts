@@ -27,25 +27,24 @@ export function loaded(layer: Layer) {
     for (let input = 0; input < filterLength; input++)
       packed[start + (input >> 1) * 16 + (input & 1)] = saved[next++] * step;
   }
+  const zeroCell = lasting.store(new Int16Array(outputs));
+  const scratch = lasting.allocate(2048 + 128 * layer.inputs);
+  const placed = { ...layer, outputs, zeroCell, scratch };
   const plain = lasting.store(packed);
-  if (!isTiled(layer)) return { ...layer, outputs, filters: plain };
+  if (!isTiled(layer)) return { ...placed, filters: plain };
   const transformed = lasting.allocate(outputs * (4 + 32 * layer.inputs));
   kernel.transformFilters(plain, transformed, layer.inputs, outputs);
   lasting.free(plain);
-  return { ...layer, outputs, filters: transformed };
+  return { ...placed, filters: transformed };
 }
 
 export type LoadedLayer = ReturnType<typeof loaded>;
 
-/** As many as any layer has. */
-const MOST_CHANNELS = 96;
-const zeroCell = lasting.store(new Int16Array(MOST_CHANNELS));
-const scratch = lasting.allocate(2048 + 128 * MOST_CHANNELS);
 /** A shift that maps every column to the first. */
 const SAME_CELL = 31;
 
 export function convolve(arena: Arena, layer: LoadedLayer, maps: FeatureMap[]): FeatureMap {
-  const { inputs, outputs, size, stride } = layer;
+  const { inputs, outputs, size, stride, zeroCell, scratch } = layer;
   const source = maps[layer.source];
   const target = new FeatureMap(arena, source.width / stride, source.height / stride, outputs);
   const addend = layer.addend === null ? undefined : maps[layer.addend];

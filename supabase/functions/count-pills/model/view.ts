@@ -3,7 +3,10 @@ import type { Arena } from './arena.ts';
 import { FeatureMap } from './featureMap.ts';
 import { kernel } from './kernel.ts';
 
-/** A stretch of the photo along one axis, resized to `pixels`. It runs backwards to mirror the photo. Beyond the photo's edge, the edge is repeated. */
+/**
+ * A stretch of the photo along one axis, resized to `pixels`. It runs backwards to mirror the photo.
+ * Beyond the photo's edge, the edge is repeated.
+ */
 export interface Span {
   from: number;
   to: number;
