@@ -1,6 +1,7 @@
 import { sizesApart, type Candidate } from './candidates.ts';
 import { closestPairs } from './closestPairs.ts';
 import type { Look } from './looks.ts';
+import { ratioOf } from './ratio.ts';
 
 /** One thing, as each look found it. */
 interface Group {
@@ -17,7 +18,7 @@ const CLEAR = { fewest: 22, most: 56 };
 /** How many sizes apart two sightings are, or `Infinity` if they cannot be of one thing. */
 export function disagreement(a: Candidate, b: Candidate): number {
   const apart = sizesApart(a, b);
-  return apart < DRIFT && Math.max(a.size / b.size, b.size / a.size) < SIZE_RATIO ? apart : Infinity;
+  return apart < DRIFT && ratioOf(a.size, b.size) < SIZE_RATIO ? apart : Infinity;
 }
 
 /** Each of a look's candidates joins the nearest group that has none from that look yet, or starts its own. */

@@ -1,3 +1,4 @@
+import { COUNT_LIMITS } from '../contract.ts';
 import { weights } from '../model/inspector.generated.ts';
 import { Network } from '../model/network.ts';
 import type { Photo } from '../photo/decodeJpeg.ts';
@@ -5,6 +6,7 @@ import { candidatesIn, isCounted, isCutOff, isSure, type Candidate } from './can
 import { consensus } from './consensus.ts';
 import type { Look, Viewer } from './looks.ts';
 import { median } from './quantile.ts';
+import { ratioOf } from './ratio.ts';
 import { FEW } from './secondOpinion.ts';
 import { withVerdicts } from './verdicts.ts';
 
@@ -36,7 +38,10 @@ const STILL_OPEN = 0.35;
 
 /** How far a candidate is from counting otherwise, from 0 to 0.5. */
 const marginOf = (candidate: Candidate) =>
-  Math.min(Math.abs(candidate.score - 0.5), isCounted(candidate) ? Math.abs(candidate.kinds.half - 0.5) : 1);
+  Math.min(
+    Math.abs(candidate.score - COUNT_LIMITS.minScore),
+    isCounted(candidate) ? Math.abs(candidate.kinds.half - 0.5) : 1,
+  );
 
 function closeUp(
   photo: Photo,
@@ -68,7 +73,7 @@ function worthInspecting(photo: Photo, candidates: Candidate[], zoom: number): C
       !isSure(candidate) ||
       Math.min(kinds.half, 1 - kinds.half) > OTHER_KIND ||
       heaped > HEAPED ||
-      Math.max(size / usualSize, usualSize / size) > ODD_SIZE
+      ratioOf(size, usualSize) > ODD_SIZE
     );
   });
 }

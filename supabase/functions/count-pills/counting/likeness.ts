@@ -1,6 +1,7 @@
 import type { Photo } from '../photo/decodeJpeg.ts';
 import { colourOf, contrastOf, differenceFrom } from './appearance.ts';
 import { isCounted, isSure, sizesApart, type Candidate } from './candidates.ts';
+import { oddsOf } from './odds.ts';
 import { median, quantile } from './quantile.ts';
 
 const FEWEST_EXAMPLES = 3;
@@ -24,8 +25,6 @@ const QUIET = 3;
 
 /** How many times more two pills may differ in colour when they lie that many pill sizes apart. */
 const drift = (apart: number) => Math.min(2, 1 + apart / 8);
-
-const oddsOf = (score: number) => score / (1 - score);
 
 const withOddsOver = (candidate: Candidate, divisor: number): Candidate => ({
   ...candidate,
@@ -65,15 +64,17 @@ export function weighedByLikeness(photo: Photo, candidates: Candidate[]): Candid
     );
   const usualSize = median(sure.map(({ candidate }) => candidate.size));
   const counted = candidates.filter(isCounted);
-  const faint =
-    FAINT_SHARE *
-    quantile(
-      examples.map(({ candidate }) => contrastOf(photo, candidate)),
+  let usualContrast: number | undefined;
+  function isFaint(candidate: Candidate): boolean {
+    // Measured only when asked for, since on most trays every pill is sure.
+    usualContrast ??= quantile(
+      examples.map((example) => contrastOf(photo, example.candidate)),
       0.25,
     );
+    return contrastOf(photo, candidate) < FAINT_SHARE * usualContrast;
+  }
   return measured.map(({ candidate, oddness }) => {
-    if (!isSure(candidate) && contrastOf(photo, candidate) < faint)
-      return withOddsOver(candidate, FAINT_PENALTY);
+    if (!isSure(candidate) && isFaint(candidate)) return withOddsOver(candidate, FAINT_PENALTY);
     const isAlike =
       oddness < usual &&
       Math.abs(candidate.size / usualSize - 1) < SIZE_SLACK &&

@@ -1,5 +1,6 @@
 import type { Candidate } from './candidates.ts';
 import { BEST_PILL_PIXELS, MAX_LOOK_PIXELS, MAX_ZOOM, type Look, type Viewer } from './looks.ts';
+import { ratioOf } from './ratio.ts';
 
 /** Two zooms within this ratio are not worth a look each. */
 const TOLERANCE = 1.25;
@@ -32,7 +33,7 @@ function typicalSize(look: Look): number {
 export function survey(viewer: Viewer): Look[] {
   const looks: Look[] = [];
   function lookAt(zoom: number): Look {
-    const earlier = looks.find((look) => Math.max(zoom / look.zoom, look.zoom / zoom) < TOLERANCE);
+    const earlier = looks.find((look) => ratioOf(zoom, look.zoom) < TOLERANCE);
     return earlier ?? looks[looks.push(viewer.look(zoom)) - 1];
   }
   const zoomFor = (longSide: number) =>
