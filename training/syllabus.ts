@@ -1,6 +1,7 @@
 // Which scenes each network is trained on.
-import type { SceneBrief, Setting } from './render/anyScene';
+import type { SceneBrief } from './render/anyScene';
 import type { Random } from './render/random';
+import type { Setting } from './render/settings';
 import record from './sceneRecord.json';
 
 export type Pupil = 'finder' | 'inspector';
@@ -11,21 +12,23 @@ export const REAL_SHARE = 0.13;
 const CONTENTS = {
   usual: { tablets: 22, halves: 46, capsules: 20, mixed: 12 },
   uncut: { tablets: 42, halves: 19, capsules: 24, mixed: 15 },
-  cut: { tablets: 12, halves: 88, capsules: 0, mixed: 0 },
+  cut: { tablets: 12, halves: 88 },
+  round: { rounds: 55, tablets: 20, halves: 17, capsules: 8 },
 };
 
 /** Each setting's share of a network's scenes, its chance of being crowded, and what is poured. */
 const SETTINGS: Record<Setting, Record<Pupil | 'crowded', number> & { poured: keyof typeof CONTENTS }> = {
-  any: { finder: 33, inspector: 20, crowded: 0.55, poured: 'usual' },
+  any: { finder: 29, inspector: 20, crowded: 0.55, poured: 'usual' },
   tidy: { finder: 9, inspector: 4, crowded: 0.55, poured: 'usual' },
   jostled: { finder: 13, inspector: 15, crowded: 0.8, poured: 'uncut' },
   heaped: { finder: 8, inspector: 5, crowded: 1, poured: 'uncut' },
-  strewn: { finder: 16, inspector: 25, crowded: 0, poured: 'uncut' },
-  cluttered: { finder: 16, inspector: 11, crowded: 0, poured: 'uncut' },
-  office: { finder: 5, inspector: 2, crowded: 0, poured: 'uncut' },
+  strewn: { finder: 13, inspector: 18, crowded: 0, poured: 'uncut' },
+  washed: { finder: 8, inspector: 8, crowded: 0.1, poured: 'round' },
+  cluttered: { finder: 14, inspector: 11, crowded: 0, poured: 'uncut' },
+  office: { finder: 4, inspector: 2, crowded: 0, poured: 'uncut' },
   littered: { finder: 0, inspector: 6, crowded: 0, poured: 'uncut' },
-  tumbled: { finder: 0, inspector: 19, crowded: 0.8, poured: 'cut' },
-  paired: { finder: 0, inspector: 7, crowded: 0.8, poured: 'cut' },
+  tumbled: { finder: 9, inspector: 19, crowded: 0.8, poured: 'cut' },
+  paired: { finder: 5, inspector: 7, crowded: 0.8, poured: 'cut' },
 };
 
 /**
@@ -55,7 +58,7 @@ export function anyBrief(random: Random, pupil: Pupil, usualPixels: number): Sce
     : random.scale(sparsest, setting === 'strewn' ? 0.12 : 0.3);
   return {
     frame: { width: side, height: side, pillPixels },
-    contents: random.weighted(CONTENTS[SETTINGS[setting].poured]),
+    contents: random.weighted(CONTENTS[SETTINGS[setting].poured] as Record<SceneBrief['contents'], number>),
     setting,
     count: empty ? 0 : Math.min(maxPills, Math.ceil(room * filled)),
     whole: random.chance(pillPixels < 20 ? 0.6 : 0.2),

@@ -47,3 +47,12 @@ export function anyLighting(random: Random, flat: boolean): Lighting {
     pillShade: random.range(0.15, 1),
   };
 }
+
+/** One wide lamp on pills that let light through. The side towards it has next to no outline. */
+export const washedOut = (random: Random): Lighting => ({
+  lamps: [lamp(random.angle(), random.range(0.25, 0.9), 1, random.range(0.2, 0.6))],
+  ambient: random.range(0.5, 0.85),
+  wrap: random.scale(0.8, 5),
+  contact: random.range(0, 0.2),
+  pillShade: random.range(0.1, 0.7),
+});
