@@ -23,7 +23,7 @@ const SETTINGS: Record<Setting, Record<Pupil | 'crowded', number> & { poured: ke
   jostled: { finder: 13, inspector: 15, crowded: 0.8, poured: 'uncut' },
   heaped: { finder: 8, inspector: 5, crowded: 1, poured: 'uncut' },
   strewn: { finder: 13, inspector: 18, crowded: 0, poured: 'uncut' },
-  washed: { finder: 8, inspector: 8, crowded: 0.1, poured: 'round' },
+  washed: { finder: 8, inspector: 22, crowded: 0.1, poured: 'round' },
   cluttered: { finder: 14, inspector: 11, crowded: 0, poured: 'uncut' },
   office: { finder: 4, inspector: 2, crowded: 0, poured: 'uncut' },
   littered: { finder: 0, inspector: 6, crowded: 0, poured: 'uncut' },

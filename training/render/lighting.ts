@@ -18,6 +18,8 @@ export interface Lighting {
   wrap: number;
   /** How dark the ground gets close to a pill. */
   contact: number;
+  /** How far that darkness reaches, in pill sizes, if not the usual. */
+  contactReach?: number;
   /** How much of the shade that falls on a pill shows; pale pills light one another. */
   pillShade: number;
 }
@@ -48,11 +50,18 @@ export function anyLighting(random: Random, flat: boolean): Lighting {
   };
 }
 
-/** One wide lamp on pills that let light through. The side towards it has next to no outline. */
-export const washedOut = (random: Random): Lighting => ({
-  lamps: [lamp(random.angle(), random.range(0.25, 0.9), 1, random.range(0.2, 0.6))],
-  ambient: random.range(0.5, 0.85),
-  wrap: random.scale(0.8, 5),
-  contact: random.range(0, 0.2),
-  pillShade: random.range(0.1, 0.7),
-});
+/**
+ * One wide lamp on pills that let light through. The side towards it has next to no outline, or only the thin
+ * dark line where a pill meets the ground, which a ring mark has too.
+ */
+export function washedOut(random: Random): Lighting {
+  const lined = random.chance(0.6);
+  return {
+    lamps: [lamp(random.angle(), random.range(0.1, 0.9), 1, random.range(0.2, 0.6))],
+    ambient: random.range(lined ? 0.7 : 0.5, 0.92),
+    wrap: random.scale(0.6, 5),
+    contact: lined ? random.range(0.1, 0.45) : random.range(0, 0.2),
+    contactReach: lined ? random.scale(0.025, 0.07) : undefined,
+    pillShade: random.range(0.1, 0.7),
+  };
+}

@@ -37,8 +37,8 @@ export function withShadows(
   { ground, covers, roomLit, lampLit, heights }: Canvas,
   { camera, lighting }: Scene,
 ): Colours {
-  const { ambient, contact, pillShade, lamps } = lighting;
-  const nearby = heights.blurred(0.2 * camera.frame.pillPixels).values;
+  const { ambient, contact, contactReach = 0.2, pillShade, lamps } = lighting;
+  const nearby = heights.blurred(contactReach * camera.frame.pillPixels).values;
   const casts = lamps.map((lamp) => ({
     share: lamp.share,
     hardness: 1 / (0.06 + 0.4 * lamp.spread),
